@@ -1,0 +1,113 @@
+"""The app's own sessions: a short-lived JWT, and a refresh token that is stored hashed."""
+
+import hashlib
+import secrets
+from datetime import UTC, datetime, timedelta
+
+import jwt
+from sqlalchemy import bindparam, delete, exists, select, update
+
+from leavebook.auth.models import User, UserSession
+from leavebook.auth.schemas import Account, SignInResponse
+from leavebook.errors import UnauthenticatedError
+from leavebook.resources import Resources
+
+ACCESS_TOKEN_LIFETIME = timedelta(minutes=30)
+SESSION_IDLE_LIFETIME = timedelta(days=180)
+JWT_ALGORITHM = "HS256"
+
+# Every API call runs this statement, so it is built once.
+SELECT_SESSION_USER = (
+    select(User.id, User.email, User.name)
+    .join(UserSession)
+    .where(UserSession.id == bindparam("session_id"))
+)
+
+
+def create_session(resources: Resources, account: Account) -> SignInResponse:
+    refresh_token = secrets.token_urlsafe(32)
+    user_session = UserSession(
+        id=secrets.token_hex(16),
+        user_id=account.id,
+        refresh_token_hash=_hash_token(refresh_token),
+        expires_at=datetime.now(UTC) + SESSION_IDLE_LIFETIME,
+    )
+    with resources.database.begin() as session:
+        session.add(user_session)
+    access_token = _issue_access_token(resources, user_session.id)
+    return SignInResponse(access_token=access_token, refresh_token=refresh_token, user=account)
+
+
+def refresh_session(resources: Resources, refresh_token: str) -> str:
+    """Return a new access token. `refresh_token` stays valid, so a lost reply signs nobody out."""
+    now = datetime.now(UTC)
+    with resources.database.begin() as session:
+        user_session = session.scalar(
+            select(UserSession)
+            .where(UserSession.refresh_token_hash == _hash_token(refresh_token))
+            .where(UserSession.expires_at > now)
+            .with_for_update()
+        )
+        if user_session is None:
+            raise UnauthenticatedError("refreshToken is unknown or expired")
+        user_session.expires_at = now + SESSION_IDLE_LIFETIME
+    return _issue_access_token(resources, user_session.id)
+
+
+def decode_session_id(
+    resources: Resources, access_token: str, *, allow_expired: bool = False
+) -> str:
+    try:
+        claims = jwt.decode(
+            access_token,
+            _load_signing_key(resources),
+            algorithms=[JWT_ALGORITHM],
+            options={"require": ["exp", "sid"], "verify_exp": not allow_expired},
+        )
+    except jwt.InvalidTokenError as error:
+        raise UnauthenticatedError("The access token is invalid or expired") from error
+    return str(claims["sid"])
+
+
+def get_session_account(resources: Resources, session_id: str) -> Account:
+    with resources.engine.connect() as connection:
+        user = connection.execute(SELECT_SESSION_USER, {"session_id": session_id}).first()
+    if user is None:
+        raise UnauthenticatedError("The session has ended")
+    return Account(id=user.id, email=user.email, name=user.name)
+
+
+def end_sessions(resources: Resources, *, user_id: int, session_id: str | None = None) -> None:
+    """End one session, or all of the user's. With the last one goes the stored Google token."""
+    query = select(UserSession.id).where(UserSession.user_id == user_id)
+    if session_id:
+        query = query.where(UserSession.id == session_id)
+    has_session = exists().where(
+        UserSession.user_id == user_id, UserSession.expires_at > datetime.now(UTC)
+    )
+    with resources.database.begin() as session:
+        ended_ids = session.scalars(query).all()
+        session.execute(delete(UserSession).where(UserSession.id.in_(ended_ids)))
+        session.execute(
+            update(User).where(User.id == user_id, ~has_session).values(encrypted_google_token=None)
+        )
+    for ended_id in ended_ids:
+        resources.redis.publish(get_session_channel(ended_id), "ended")
+
+
+def get_session_channel(session_id: str) -> str:
+    """Return the Redis channel that announces the end of a session."""
+    return f"session:{session_id}"
+
+
+def _issue_access_token(resources: Resources, session_id: str) -> str:
+    claims = {"sid": session_id, "exp": datetime.now(UTC) + ACCESS_TOKEN_LIFETIME}
+    return jwt.encode(claims, _load_signing_key(resources), JWT_ALGORITHM)
+
+
+def _load_signing_key(resources: Resources) -> jwt.Key:
+    return jwt.Key.load(resources.settings.session_secret.get_secret_value(), JWT_ALGORITHM)
+
+
+def _hash_token(token: str) -> str:
+    return hashlib.sha256(token.encode()).hexdigest()

@@ -1,0 +1,124 @@
+"""The cell values of each workbook in Redis, shared by all of its users and all processes."""
+
+import hashlib
+from dataclasses import dataclass
+from datetime import timedelta
+from threading import Lock
+from typing import cast
+
+import orjson
+from cachetools import TTLCache
+from pydantic import TypeAdapter
+from redis import Redis
+from redis.client import Pipeline
+
+from leavebook.spreadsheet.cells import Rows
+from leavebook.spreadsheet.metadata import SpreadsheetMetadata
+from leavebook.spreadsheet.parser import parse_workbook
+from leavebook.spreadsheet.workbook import Workbook
+
+FRESH_DURATION = timedelta(seconds=30)
+# Stale values are never served. They are kept to tell what the next read has changed.
+RETENTION_DURATION = timedelta(minutes=10)
+MAX_PARSED_ROW_COUNT = 130_000
+
+metadata_adapter = TypeAdapter(SpreadsheetMetadata)
+
+_parsed_workbooks: TTLCache[bytes, Workbook] = TTLCache(
+    maxsize=MAX_PARSED_ROW_COUNT,
+    ttl=RETENTION_DURATION.total_seconds(),
+    getsizeof=lambda workbook: sum(tab.row_count for tab in workbook.tabs.values()),
+)
+_parsed_workbooks_lock = Lock()
+
+
+@dataclass(frozen=True)
+class Content:
+    """One read of a spreadsheet, before parsing."""
+
+    metadata: SpreadsheetMetadata
+    rows_by_tab: dict[str, Rows]
+
+
+@dataclass(frozen=True)
+class WorkbookVersion:
+    content_hash: bytes
+    workbook: Workbook
+
+
+def get_fresh_hash_key(workbook_id: str) -> str:
+    return f"workbook:{workbook_id}:fresh_hash"
+
+
+def parse_content(content_hash: bytes, content: Content) -> WorkbookVersion:
+    """Parse `content`, unless this process has already parsed the same values."""
+    if version := _find_parsed_version(content_hash):
+        return version
+    workbook = parse_workbook(content.metadata, content.rows_by_tab)
+    with _parsed_workbooks_lock:
+        _parsed_workbooks[content_hash] = workbook
+    return WorkbookVersion(content_hash, workbook)
+
+
+class WorkbookCache:
+    def __init__(self, redis: Redis, workbook_id: str) -> None:
+        self._redis = redis
+        self._content_key = f"workbook:{workbook_id}:content"
+        self._fresh_hash_key = get_fresh_hash_key(workbook_id)
+
+    def get_timestamp(self) -> int:
+        """Return Redis's clock in microseconds, which orders reads across machines."""
+        seconds, microseconds = self._redis.time()
+        return seconds * 1_000_000 + microseconds
+
+    def load_fresh(self) -> WorkbookVersion | None:
+        return self.load_latest() if self._redis.exists(self._fresh_hash_key) else None
+
+    def load_latest(self) -> WorkbookVersion | None:
+        [content_hash] = self._load_fields("hash")
+        if content_hash and (version := _find_parsed_version(content_hash)):
+            return version
+        content_hash, payload = self._load_fields("hash", "payload")
+        if content_hash is None or payload is None:
+            return None
+        fields = orjson.loads(payload)
+        metadata = metadata_adapter.validate_python(fields["metadata"])
+        return parse_content(content_hash, Content(metadata, fields["rows_by_tab"]))
+
+    def load_metadata(self) -> SpreadsheetMetadata | None:
+        [metadata] = self._load_fields("metadata")
+        return metadata_adapter.validate_json(metadata) if metadata else None
+
+    def store(self, content: Content, *, read_started_at: int) -> bytes:
+        """Store `content`, unless a read that started later is stored. Return its hash."""
+        payload = orjson.dumps(content)
+        content_hash = hashlib.sha256(payload).hexdigest().encode()
+
+        def store_if_newest(pipeline: Pipeline) -> None:
+            [stored_timestamp] = self._load_fields("read_started_at")
+            if int(stored_timestamp or 0) > read_started_at:
+                return
+            pipeline.multi()
+            pipeline.hset(
+                self._content_key,
+                mapping={
+                    "read_started_at": read_started_at,
+                    "hash": content_hash,
+                    "metadata": orjson.dumps(content.metadata),
+                    "payload": payload,
+                },
+            )
+            pipeline.expire(self._content_key, RETENTION_DURATION)
+            pipeline.set(self._fresh_hash_key, content_hash, ex=FRESH_DURATION)
+
+        self._redis.transaction(store_if_newest, self._content_key)
+        return content_hash
+
+    def _load_fields(self, *names: str) -> list[bytes | None]:
+        return cast(list[bytes | None], self._redis.hmget(self._content_key, names))
+
+
+def _find_parsed_version(content_hash: bytes) -> WorkbookVersion | None:
+    with _parsed_workbooks_lock:
+        workbook = _parsed_workbooks.get(content_hash)
+    return WorkbookVersion(content_hash, workbook) if workbook else None
