@@ -1,0 +1,17 @@
+"""`python -m dev`: prepares MySQL and Redis, then prints the server's environment as JSON."""
+
+import argparse
+import json
+
+from dev.environment import REDIS_DATABASES_BY_PROFILE, build_environment
+from dev.storage import prepare_storage
+
+parser = argparse.ArgumentParser(description=__doc__)
+parser.add_argument("--api-url", required=True)
+parser.add_argument("--google-url", required=True)
+parser.add_argument("--smtp-port", required=True, type=int)
+parser.add_argument("--profile", choices=REDIS_DATABASES_BY_PROFILE)
+arguments = parser.parse_args()
+
+prepare_storage(arguments.profile)
+print(json.dumps(build_environment(**vars(arguments))))
