@@ -1,0 +1,7 @@
+const { getDefaultConfig } = require("expo/metro-config");
+
+const config = getDefaultConfig(__dirname);
+// The server's virtual environment holds tens of thousands of files that Metro need not watch.
+config.resolver.blockList = [/[\\/]\.venv[\\/].*/].concat(config.resolver.blockList);
+
+module.exports = config;

@@ -1,0 +1,32 @@
+import { Text } from "react-native";
+import { FONTS, TEXT_STYLES, useColors } from "../theme";
+
+const SECONDARY_VARIANTS = ["caption", "label"];
+const MAX_FONT_SCALE = 2;
+
+const AppText = ({
+  variant = "body",
+  weight,
+  color,
+  isSecondary = SECONDARY_VARIANTS.includes(variant),
+  isCentered = false,
+  style,
+  ...textProps
+}) => {
+  const colors = useColors();
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[
+        TEXT_STYLES[variant],
+        { color: color ?? (isSecondary ? colors.textSecondary : colors.text) },
+        weight && { fontFamily: FONTS[weight] },
+        isCentered && { textAlign: "center" },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+};
+
+export default AppText;

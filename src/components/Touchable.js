@@ -1,0 +1,15 @@
+import { Pressable, StyleSheet } from "react-native";
+
+const Touchable = ({ style, ...pressableProps }) => (
+  <Pressable
+    role="button"
+    style={({ pressed }) => [style, pressed && styles.pressed]}
+    {...pressableProps}
+  />
+);
+
+export default Touchable;
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.65 },
+});

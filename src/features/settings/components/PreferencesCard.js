@@ -1,0 +1,93 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Switch } from "react-native";
+import { useDispatch, useSelector } from "react-redux";
+import { Banner, Card, Icon, IconTile, ListRow, Sheet } from "../../../components";
+import { LANGUAGE_NAMES } from "../../../i18n";
+import { useServices } from "../../../services/ServicesContext";
+import { useColors } from "../../../theme";
+import useNotificationSetting from "../hooks/useNotificationSetting";
+import { languageChosen, selectChosenLanguage } from "../store/settingsSlice";
+
+const LanguageSheet = ({ onClose }) => {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const dispatch = useDispatch();
+  const chosenLanguage = useSelector(selectChosenLanguage);
+  const options = [[null, t("settings.deviceLanguage")], ...Object.entries(LANGUAGE_NAMES)];
+
+  const handleChoose = (language) => {
+    dispatch(languageChosen(language));
+    onClose();
+  };
+
+  return (
+    <Sheet title={t("settings.language")} onClose={onClose}>
+      <Card hasRows>
+        {options.map(([language, name]) => (
+          <ListRow
+            key={name}
+            role="radio"
+            aria-checked={language === chosenLanguage}
+            title={name}
+            trailing={
+              language === chosenLanguage ? (
+                <Icon name="checkmark-circle" color={colors.primary} />
+              ) : (
+                <Icon name="ellipse-outline" />
+              )
+            }
+            onPress={() => handleChoose(language)}
+          />
+        ))}
+      </Card>
+    </Sheet>
+  );
+};
+
+const PreferencesCard = () => {
+  const { t, i18n } = useTranslation();
+  const colors = useColors();
+  const { links } = useServices();
+  const { isOn, isBlocked, toggleNotifications } = useNotificationSetting();
+  const [isChoosingLanguage, setIsChoosingLanguage] = useState(false);
+
+  return (
+    <>
+      <Card hasRows>
+        <ListRow
+          leading={<IconTile icon="language" tone="violet" />}
+          title={t("settings.language")}
+          subtitle={LANGUAGE_NAMES[i18n.language]}
+          onPress={() => setIsChoosingLanguage(true)}
+        />
+        <ListRow
+          leading={<IconTile icon="notifications-outline" tone="warning" />}
+          title={t("settings.notifications")}
+          subtitle={t("settings.notificationsHint")}
+          trailing={
+            <Switch
+              aria-label={t("settings.notifications")}
+              value={isOn}
+              onValueChange={toggleNotifications}
+              thumbColor={colors.switchThumb}
+              trackColor={{ true: colors.primary, false: colors.ring.taken }}
+            />
+          }
+        />
+      </Card>
+      {isBlocked && (
+        <Banner
+          tone="warning"
+          icon="notifications-off-outline"
+          title={t("settings.notificationsBlocked")}
+          body={t("settings.openSystemSettings")}
+          onPress={links.openSystemSettings}
+        />
+      )}
+      {isChoosingLanguage && <LanguageSheet onClose={() => setIsChoosingLanguage(false)} />}
+    </>
+  );
+};
+
+export default PreferencesCard;

@@ -1,0 +1,2 @@
+export { default as TeamOverview } from "./components/TeamOverview";
+export { selectHasReports, selectPendingCount } from "./store/selectors";

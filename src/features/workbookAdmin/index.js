@@ -1,0 +1,17 @@
+export { default as ClosingBalances } from "./components/ClosingBalances";
+export { default as HolidayCheckRow } from "./components/HolidayCheckRow";
+export { default as ImportPreview } from "./components/ImportPreview";
+export { default as InvitationStatus } from "./components/InvitationStatus";
+export { default as InviteButton } from "./components/InviteButton";
+export { default as JoinLinkCard } from "./components/JoinLinkCard";
+export { default as LocationFields } from "./components/LocationFields";
+export { default as OnlineButton } from "./components/OnlineButton";
+export { default as OwnerBanners, NewYearBanner } from "./components/OwnerBanners";
+export { default as QueryFallback } from "./components/QueryFallback";
+export { default as SetupChecklist } from "./components/SetupChecklist";
+export { default as SheetCheck } from "./components/SheetCheck";
+export { default as useHolidayImport } from "./hooks/useHolidayImport";
+export { default as useInvitationJob } from "./hooks/useInvitationJob";
+export { default as useInvitationPreview } from "./hooks/useInvitationPreview";
+export { default as useNewYear } from "./hooks/useNewYear";
+export { default as useStaffImport } from "./hooks/useStaffImport";
