@@ -1,0 +1,60 @@
+const { addToToday, stack } = require("../../e2e/support/fixtures");
+const { test } = require("./fixtures");
+
+const EMAIL = "priya@fernhill.example";
+const STAFF_CSV = `Name,Email,Position,Manager
+Renée Dubois,renee@fernhill.example,Director,Priya Nair
+Jörg Weiß,jorg@fernhill.example,Designer,Mya
+Ben Carter,ben@fernhill.example,Senior illustrator,
+Kit Lane,kit at fernhill,Intern,`;
+
+test("set-up tools", async ({ phone, page, capture, fernhill }) => {
+  const { t } = phone;
+  await fernhill.setCell("Requests", 11, "status", "Aproved");
+  await fernhill.setCell("Requests", 14, "endDate", addToToday(-30));
+  await fernhill.setCell("Staff", 17, "approverId", "olivr");
+  await phone.openWorkbook(EMAIL, fernhill);
+  await page.reload();
+  await phone.tapButton(t("settings.title"));
+  await phone.tapButton(t("manage.title"));
+  await capture("manage");
+
+  await phone.tapButton(t("holidays.title"));
+  await capture("manage-holidays", t("holidays.introTitle"));
+  await phone.chooseOption(t("holidays.country"), "Argentina", { isSearchable: true });
+  await page.getByRole("checkbox").nth(1).click();
+  await capture("manage-holidays-preview");
+  await phone.goBack();
+
+  await phone.tapButton(t("import.title"));
+  await capture("manage-import");
+  await phone.chooseFile({
+    name: "staff.csv",
+    mimeType: "text/csv",
+    buffer: Buffer.from(STAFF_CSV),
+  });
+  await capture("manage-import-preview", t("import.allowance"));
+  await phone.tapButton(t("import.confirm", { count: 3 }));
+
+  await phone.tapButton(t("invite.title"));
+  const inviteLabel = t("invite.confirm", { count: 2 });
+  await capture("manage-invite", inviteLabel);
+  await phone.tapButton(inviteLabel);
+  await capture("manage-invite-confirm");
+  await stack.google.post("/dev/faults", { operation: "share", mode: "error" });
+  await stack.google.post("/dev/faults", { operation: "share", mode: "delay", delaySeconds: 7 });
+  await phone.confirmSheet(inviteLabel);
+  await capture("manage-invite-progress", t("invite.running", { doneCount: 1, totalCount: 2 }));
+  await page.getByRole("progressbar").first().waitFor({ state: "hidden" });
+  await capture("manage-invite-failed");
+});
+
+test("new leave year", async ({ phone, capture, fernhill }) => {
+  const { t } = phone;
+  await fernhill.setCell("Settings", 2, "yearStart", addToToday(-370));
+  await fernhill.setCell("Requests", 8, "status", "Pending");
+  await phone.openWorkbook(EMAIL, fernhill);
+  await capture("leave-new-year");
+  await phone.tapButton(t("newYear.title"));
+  await capture("manage-new-year", t("newYear.balances"));
+});
