@@ -6,17 +6,17 @@ import httpx2
 from authlib.oauth2.rfc7636 import create_s256_code_challenge
 
 CODE_VERIFIER = "v" * 43
+START_BODY = {
+    "redirectUri": "leavebook://auth",
+    "codeChallenge": create_s256_code_challenge(CODE_VERIFIER),
+}
 
 browser = httpx2.Client()
 
 
 def submit_consent(api: httpx2.Client, email: str, decision: str = "allow") -> dict[str, str]:
     """Go through the consent page, and return the body for `POST /auth/callback`."""
-    body = {
-        "redirectUri": "leavebook://auth",
-        "codeChallenge": create_s256_code_challenge(CODE_VERIFIER),
-    }
-    authorization_url = api.post("/auth/start", json=body).json()["authorizationUrl"]
+    authorization_url = api.post("/auth/start", json=START_BODY).json()["authorizationUrl"]
     consent = browser.post(authorization_url, data={"email": email, "decision": decision})
     redirect = api.get(
         "/auth/redirect",
