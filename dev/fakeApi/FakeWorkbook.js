@@ -1,4 +1,5 @@
 import { createLeaveAccount } from "../../src/domain/balance";
+import { compareStartDates } from "../../src/domain/dates";
 import { findRequest } from "../../src/domain/requests";
 import { assessDraft } from "../../src/domain/validation";
 import FakeApiError from "./FakeApiError";
@@ -90,7 +91,8 @@ export default class FakeWorkbook {
       requests: this.requests.filter(isVisible),
       absences: this.requests
         .filter(({ status, endDate }) => status === "Approved" && endDate >= getToday())
-        .map(({ employeeId, startDate, endDate }) => ({ employeeId, startDate, endDate })),
+        .map(({ employeeId, startDate, endDate }) => ({ employeeId, startDate, endDate }))
+        .sort(compareStartDates),
       holidays: this.holidays,
       diagnostics: this.diagnostics,
       diagnosticCount: this.diagnostics.length,

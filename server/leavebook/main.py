@@ -1,5 +1,6 @@
 """The API process: `uvicorn --factory leavebook.main:create_app`."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -25,6 +26,7 @@ from leavebook.workbooks.router import router as workbooks_router
 MAX_BODY_BYTES = 64 * 1024
 # Routes block on Google and on the workbook lock, so they need more threads than the default 40.
 THREAD_COUNT = 200
+GC_ALLOCATION_THRESHOLD = 100_000
 
 
 def create_app(settings: Settings | None = None) -> FastAPI:
@@ -72,5 +74,9 @@ def create_routed_app() -> FastAPI:
 @asynccontextmanager
 async def _manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     to_thread.current_default_thread_limiter().total_tokens = THREAD_COUNT
+    # Parsing a sheet allocates a few objects per row. At the default threshold, collecting them
+    # and rescanning the imported modules takes as long as the parsing.
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     yield
     app.state.resources.close()

@@ -15,6 +15,10 @@ export const findReturnDate = (calendar, absences, today) => {
 export const findOverlappingAbsences = (absences, employees, range) => {
   const employeesById = new Map(employees.map((employee) => [employee.employeeId, employee]));
   return absences
-    .filter((absence) => employeesById.has(absence.employeeId) && hasOverlap(absence, range))
-    .map((absence) => ({ ...absence, employee: employeesById.get(absence.employeeId) }));
+    .filter((absence) => hasOverlap(absence, range) && employeesById.has(absence.employeeId))
+    .map(({ employeeId, startDate, endDate }) => ({
+      employee: employeesById.get(employeeId),
+      startDate,
+      endDate,
+    }));
 };

@@ -1,15 +1,17 @@
-// A date is a "YYYY-MM-DD" string, so dates compare with < and >. Arithmetic uses dayjs's UTC
-// mode, in which neither the phone's time zone nor a clock change can shift a day.
+// A date is a "YYYY-MM-DD" string, so dates compare with < and >. Arithmetic is in UTC,
+// where neither the phone's time zone nor a clock change can shift a day.
 import dayjs from "dayjs";
 import utc from "dayjs/plugin/utc";
 
 dayjs.extend(utc);
 
+const DAY_MS = 86_400_000;
 const OFFSET_PATTERN = /^GMT([+-])(\d\d):(\d\d)$/;
 
 const formatUtcDate = (utcTime) => utcTime.toISOString().slice(0, 10);
 
-export const addDays = (date, dayCount) => formatUtcDate(dayjs.utc(date).add(dayCount, "day"));
+export const addDays = (date, dayCount) =>
+  formatUtcDate(new Date(Date.parse(date) + dayCount * DAY_MS));
 
 /** Counts the days from `startDate` to `endDate`, both included. */
 export const countDays = (startDate, endDate) =>

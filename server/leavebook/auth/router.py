@@ -1,5 +1,5 @@
-from fastapi import APIRouter, Depends
-from fastapi.responses import RedirectResponse
+from fastapi import APIRouter, Depends, Response
+from fastapi.responses import PlainTextResponse, RedirectResponse
 
 from leavebook.auth import service, sessions
 from leavebook.auth.dependencies import BearerToken, limit_sign_in_rate
@@ -24,12 +24,20 @@ def start_sign_in(resources: AppResources, body: SignInStartBody) -> SignInStart
     return SignInStartResponse(authorization_url=authorization_url)
 
 
-@router.get("/redirect", status_code=302)
+@router.get(
+    "/redirect",
+    status_code=302,
+    responses={
+        400: {"description": "Shown to the user in the browser", "content": {"text/plain": {}}}
+    },
+)
 def redirect_to_app(
     resources: AppResources, state: str, code: str | None = None, error: str | None = None
-) -> RedirectResponse:
+) -> Response:
     """Google cannot redirect a web client to an app scheme, so it returns here."""
     url = service.build_app_redirect_url(resources, state=state, code=code, error=error)
+    if url is None:
+        return PlainTextResponse("This sign-in has expired. Close this page and try again.", 400)
     return RedirectResponse(url, status_code=302)
 
 

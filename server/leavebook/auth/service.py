@@ -29,10 +29,11 @@ def start_sign_in(resources: Resources, *, redirect_uri: str, code_challenge: st
 
 def build_app_redirect_url(
     resources: Resources, *, state: str, code: str | None, error: str | None
-) -> str:
+) -> str | None:
+    """Return None when `state` is unknown or expired."""
     redirect_uri = resources.redis.get(_get_state_key(state))
     if not isinstance(redirect_uri, bytes):
-        raise UnauthenticatedError("state is unknown or expired; start the sign-in again")
+        return None
     result = {"code": code} if code else {"error": error or "access_denied"}
     return f"{redirect_uri.decode()}?{urlencode({'state': state, **result})}"
 

@@ -5,7 +5,7 @@ import secrets
 from datetime import UTC, datetime, timedelta
 
 import jwt
-from sqlalchemy import bindparam, delete, exists, select, update
+from sqlalchemy import delete, exists, select, update
 
 from leavebook.auth.models import User, UserSession
 from leavebook.auth.schemas import Account, SignInResponse
@@ -16,12 +16,9 @@ ACCESS_TOKEN_LIFETIME = timedelta(minutes=30)
 SESSION_IDLE_LIFETIME = timedelta(days=180)
 JWT_ALGORITHM = "HS256"
 
-# Every API call runs this statement, so it is built once.
-SELECT_SESSION_USER = (
-    select(User.id, User.email, User.name)
-    .join(UserSession)
-    .where(UserSession.id == bindparam("session_id"))
-)
+# Redis holds each session's account for this long, which keeps MySQL out of most API calls.
+ACCOUNT_CACHE_LIFETIME = timedelta(minutes=1)
+ENDED_MARKER = b"ended"
 
 
 def create_session(resources: Resources, account: Account) -> SignInResponse:
@@ -70,11 +67,19 @@ def decode_session_id(
 
 
 def get_session_account(resources: Resources, session_id: str) -> Account:
-    with resources.engine.connect() as connection:
-        user = connection.execute(SELECT_SESSION_USER, {"session_id": session_id}).first()
+    cache_key = _get_account_key(session_id)
+    cached_account = resources.redis.get(cache_key)
+    if cached_account and cached_account != ENDED_MARKER:
+        return Account.model_validate_json(cached_account)
+
+    with resources.database() as session:
+        user = session.scalar(select(User).join(UserSession).where(UserSession.id == session_id))
     if user is None:
         raise UnauthenticatedError("The session has ended")
-    return Account(id=user.id, email=user.email, name=user.name)
+    account = Account(id=user.id, email=user.email, name=user.name)
+    # `nx` keeps the marker of a sign-out that happened since the query.
+    resources.redis.set(cache_key, account.model_dump_json(), ex=ACCOUNT_CACHE_LIFETIME, nx=True)
+    return account
 
 
 def end_sessions(resources: Resources, *, user_id: int, session_id: str | None = None) -> None:
@@ -87,6 +92,8 @@ def end_sessions(resources: Resources, *, user_id: int, session_id: str | None =
     )
     with resources.database.begin() as session:
         ended_ids = session.scalars(query).all()
+        for ended_id in ended_ids:
+            resources.redis.set(_get_account_key(ended_id), ENDED_MARKER, ex=ACCOUNT_CACHE_LIFETIME)
         session.execute(delete(UserSession).where(UserSession.id.in_(ended_ids)))
         session.execute(
             update(User).where(User.id == user_id, ~has_session).values(encrypted_google_token=None)
@@ -98,6 +105,10 @@ def end_sessions(resources: Resources, *, user_id: int, session_id: str | None =
 def get_session_channel(session_id: str) -> str:
     """Return the Redis channel that announces the end of a session."""
     return f"session:{session_id}"
+
+
+def _get_account_key(session_id: str) -> str:
+    return f"session:{session_id}:account"
 
 
 def _issue_access_token(resources: Resources, session_id: str) -> str:

@@ -70,8 +70,13 @@ class LeaveRequest:
     created_at: datetime | None
     decided_at: date | None
     approver_note: str
-    source: RequestSource
+    stored_source: str
     row_number: int
+
+    @property
+    def source(self) -> RequestSource:
+        is_from_app = self.stored_id and self.stored_source == RequestSource.APP
+        return RequestSource.APP if is_from_app else RequestSource.SHEET
 
     @property
     def request_id(self) -> str:

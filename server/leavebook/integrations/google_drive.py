@@ -2,11 +2,11 @@ from http import HTTPStatus
 from typing import Any
 
 import httpx
-from googleapiclient.discovery import build
 from googleapiclient.errors import HttpError
 from googleapiclient.http import HttpRequest
 
 from leavebook.errors import PermissionDeniedError, ProviderUnavailableError
+from leavebook.integrations.google_service import build_service
 from leavebook.integrations.google_transport import AuthorizedTransport, Credentials
 
 READ_ONLY_ROLES = frozenset({"reader", "commenter"})
@@ -18,7 +18,7 @@ class DriveClient:
 
     def __init__(self, api_url: str, http_client: httpx.Client) -> None:
         self._http_client = http_client
-        service = build("drive", "v3", http=http_client, client_options={"api_endpoint": api_url})
+        service = build_service("drive", "v3", api_url, http_client)
         self._permissions = service.permissions()
 
     def list_editor_emails(self, credentials: Credentials, file_id: str) -> set[str]:

@@ -3,7 +3,6 @@ from http import HTTPStatus
 from typing import Any
 
 import httpx
-from googleapiclient.discovery import build
 from googleapiclient.errors import HttpError
 from googleapiclient.http import HttpRequest
 
@@ -15,6 +14,7 @@ from leavebook.errors import (
     UnconfirmedCallError,
     WorkbookUnavailableError,
 )
+from leavebook.integrations.google_service import build_service
 from leavebook.integrations.google_transport import AuthorizedTransport, Credentials
 
 # Google's quota refills each minute, and its 429 has no Retry-After.
@@ -32,8 +32,8 @@ class RejectedCallError(InvalidRequestError):
 class SheetsClient:
     def __init__(self, api_url: str, http_client: httpx.Client) -> None:
         self._http_client = http_client
-        # Building these resources takes about 200 ms, so all users share them.
-        service = build("sheets", "v4", http=http_client, client_options={"api_endpoint": api_url})
+        service = build_service("sheets", "v4", api_url, http_client)
+        # Building a resource is slow, so all users share these two.
         self._spreadsheets = service.spreadsheets()
         self._values = self._spreadsheets.values()
 

@@ -33,17 +33,21 @@ class AuthorizedTransport:
     def request(
         self, uri: str, method: str, body: str | None, headers: dict[str, str]
     ) -> tuple[Any, bytes]:
-        def send_request(access_token: str) -> httpx.Response:
+        def send_request(access_token: str) -> tuple[int, bytes]:
             authorized_headers = {**headers, "authorization": f"Bearer {access_token}"}
-            return self._http_client.request(method, uri, content=body, headers=authorized_headers)
+            # Streamed, because a response is in a reference cycle and would keep its body alive.
+            with self._http_client.stream(
+                method, uri, content=body, headers=authorized_headers
+            ) as response:
+                return response.status_code, b"".join(response.iter_bytes())
 
         try:
-            response = send_request(self._credentials.get_access_token())
+            status_code, content = send_request(self._credentials.get_access_token())
             # Google applies nothing when it rejects the token, so this resend cannot duplicate.
-            if response.status_code == HTTPStatus.UNAUTHORIZED:
-                response = send_request(self._credentials.refresh_access_token())
+            if status_code == HTTPStatus.UNAUTHORIZED:
+                status_code, content = send_request(self._credentials.refresh_access_token())
         except (httpx.ConnectError, httpx.ConnectTimeout, httpx.PoolTimeout) as error:
             raise ProviderUnavailableError(f"Cannot connect to Google: {error!r}") from error
         except httpx.HTTPError as error:
             raise UnconfirmedCallError(f"No reply from Google: {error!r}") from error
-        return httplib2.Response({"status": str(response.status_code)}), response.content
+        return httplib2.Response({"status": str(status_code)}), content

@@ -8,7 +8,6 @@ from leavebook.spreadsheet import cells
 from leavebook.spreadsheet.cells import CellValue
 from leavebook.spreadsheet.edits import build_cell_edit, build_replace_edit
 from leavebook.spreadsheet.links import quote_tab_title
-from leavebook.spreadsheet.table import map_columns
 from leavebook.spreadsheet.workbook import Tab
 from leavebook.workbooks.client import WorkbookClient
 
@@ -46,9 +45,12 @@ def write_status(
         edit = build_cell_edit(tab, row_number, "status", new_text)
     row_range = f"{quote_tab_title(tab.title)}!{row_number}:{row_number}"
     reply = client.apply_edits([edit], response_range=row_range)
+    row = _extract_row(reply)
     return StatusWrite(
         is_applied=not expected_text or _count_replacements(reply) > 0,
-        row_values=map_columns(_extract_row(reply), tab.column_indexes),
+        row_values={
+            column: cells.get_cell(row, index) for column, index in tab.column_indexes.items()
+        },
     )
 
 

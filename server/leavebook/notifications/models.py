@@ -24,6 +24,7 @@ class Mail(Base):
     kind: Mapped[MailKind] = mapped_column(
         Enum(MailKind, native_enum=False, length=16), primary_key=True
     )
+    employee_key: Mapped[Identifier] = mapped_column(index=True)
     # None when there is no recipient, and once sent: MySQL keeps no leave data longer than needed.
     content: Mapped[dict[str, Any] | None] = mapped_column(JSON(none_as_null=True))
     failure_count: Mapped[int] = mapped_column(default=0)
@@ -39,6 +40,7 @@ class TrackedRequest(Base):
 
     workbook_id: Mapped[Identifier] = mapped_column(primary_key=True)
     request_key: Mapped[Identifier] = mapped_column(primary_key=True)
+    employee_key: Mapped[Identifier] = mapped_column(index=True)
     fingerprint: Mapped[Identifier]
     first_seen_on: Mapped[date]
     needs_notice: Mapped[bool]

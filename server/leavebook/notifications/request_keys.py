@@ -9,8 +9,8 @@ from leavebook.domain.entities import LeaveRequest, RequestStatus
 # Rows without an ID that share an employee and dates are numbered in the order in which they
 # usually come about, so asking again after a rejection makes a new key and changes no old one.
 REPEAT_ORDER = (
-    RequestStatus.CANCELLED,
     RequestStatus.REJECTED,
+    RequestStatus.CANCELLED,
     RequestStatus.APPROVED,
     RequestStatus.UNRECOGNIZED,
     RequestStatus.PENDING,
@@ -27,6 +27,10 @@ def index_requests(requests: Iterable[LeaveRequest]) -> dict[str, LeaveRequest]:
         requests_by_key[_hash_text(f"{identity}/{repeat_counts[identity]}")] = request
         repeat_counts[identity] += 1
     return requests_by_key
+
+
+def get_employee_key(workbook_id: str, employee_id: str) -> str:
+    return _hash_text(f"{workbook_id}/{employee_id.lower()}")
 
 
 def get_fingerprint(request: LeaveRequest) -> str:

@@ -11,7 +11,7 @@ from leavebook.notifications.content import build_mail_content
 from leavebook.notifications.delivery import FIRST_RETRY_DELAY, MailId
 from leavebook.notifications.models import Mail, MailKind, TrackedRequest
 from leavebook.notifications.rendering import has_recipient
-from leavebook.notifications.request_keys import get_fingerprint, index_requests
+from leavebook.notifications.request_keys import get_employee_key, get_fingerprint, index_requests
 from leavebook.spreadsheet.workbook import Workbook
 
 REMINDER_WORKING_DAYS = 3
@@ -82,6 +82,7 @@ class RequestTracker:
         statement = insert(TrackedRequest).values(
             workbook_id=self._workbook_id,
             request_key=key,
+            employee_key=get_employee_key(self._workbook_id, request.employee_id),
             fingerprint=get_fingerprint(request),
             first_seen_on=self._today,
             needs_notice=needs_notice,
@@ -123,8 +124,10 @@ class RequestTracker:
     ) -> None:
         """Add the mail, or bring its content up to date while it is unsent."""
         identity = {"workbook_id": self._workbook_id, "request_key": key, "kind": kind}
+        employee_key = get_employee_key(self._workbook_id, request.employee_id)
+        statement = insert(Mail).values(**identity, employee_key=employee_key)
         # Unlike INSERT IGNORE, this locks an existing row exclusively, which avoids a deadlock.
-        self._session.execute(insert(Mail).values(identity).on_duplicate_key_update(kind=kind))
+        self._session.execute(statement.on_duplicate_key_update(kind=kind))
         content = build_mail_content(self._workbook, request, self._creator_email)
         if has_recipient(kind, content):
             self._session.execute(

@@ -14,7 +14,6 @@ from leavebook.notifications.events import get_workbook_channel, is_addressed_to
 from leavebook.polling import presence
 from leavebook.resources import Resources
 from leavebook.workbooks.access import WorkbookAccess
-from leavebook.workbooks.memberships import find_membership
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 
@@ -44,7 +43,7 @@ class EventStream:
             try:
                 async with asyncio.TaskGroup() as tasks:
                     tasks.create_task(self._forward_events(pubsub, session_channel, employee_id))
-                    tasks.create_task(self._send_heartbeats(account.id))
+                    tasks.create_task(self._send_heartbeats(access))
                     tasks.create_task(self._wait_for_disconnect())
             finally:
                 await run_in_threadpool(
@@ -64,14 +63,14 @@ class EventStream:
             if message and is_addressed_to(message["data"], employee_id):
                 await self._websocket.send_json({"type": "workbook_changed"})
 
-    async def _send_heartbeats(self, user_id: int) -> None:
+    async def _send_heartbeats(self, access: WorkbookAccess) -> None:
         while True:
-            await run_in_threadpool(self._renew_presence, user_id)
+            await run_in_threadpool(self._renew_presence, access)
             await asyncio.sleep(presence.HEARTBEAT_INTERVAL_SECONDS)
 
-    def _renew_presence(self, user_id: int) -> None:
-        if find_membership(self._resources, self._workbook_id, user_id) is None:
-            raise WorkbookUnavailableError(f"User {user_id} has lost access to the workbook")
+    def _renew_presence(self, access: WorkbookAccess) -> None:
+        if not access.is_member():
+            raise WorkbookUnavailableError("The user has lost access to the workbook")
         presence.mark_socket_open(self._resources.redis, self._workbook_id, self._socket_id)
 
     async def _wait_for_disconnect(self) -> None:

@@ -10,7 +10,7 @@ from leavebook.resources import Resources
 from leavebook.spreadsheet.workbook import Workbook
 from leavebook.workbooks.client import WorkbookClient
 from leavebook.workbooks.locks import lock_workbook
-from leavebook.workbooks.memberships import get_creator_email, revoke_membership
+from leavebook.workbooks.memberships import load_registration, revoke_membership
 from leavebook.workbooks.models import Membership
 
 logger = logging.getLogger(__name__)
@@ -45,8 +45,9 @@ def _read_as_any_member(resources: Resources, workbook_id: str) -> Workbook | No
 
 def _queue_mails(resources: Resources, workbook: Workbook) -> None:
     workbook_id = workbook.metadata.id
+    creator_email = load_registration(resources, workbook_id, user_id=None).creator_email
     with resources.database.begin() as session:
-        tracker = RequestTracker(session, workbook, get_creator_email(session, workbook_id))
+        tracker = RequestTracker(session, workbook, creator_email)
         decided_requests = tracker.process_poll()
     if decided_requests:
         # Their decision dates are new in the snapshot.

@@ -12,12 +12,14 @@ SERIAL_EPOCH = datetime.fromisoformat("1899-12-30")
 MIN_YEAR, MAX_YEAR = 2000, 2099
 MIN_SERIAL = (date(MIN_YEAR, 1, 1) - SERIAL_EPOCH.date()).days
 MAX_SERIAL = (date(MAX_YEAR, 12, 31) - SERIAL_EPOCH.date()).days
+ONE_SECOND = timedelta(seconds=1)
 SECONDS_PER_DAY = 86_400
 MAX_DATE_TEXT_LENGTH = 40
+MAX_NUMBER = 999_999
 
 ERROR_PATTERN = re.compile(r"#(N/A|REF!|VALUE!|DIV/0!|NAME\?|NUM!|NULL!|ERROR!)( \(.*\))?", re.S)
 NUMBER_PATTERN = re.compile(r"-?\d{1,6}([.,]\d{1,2})?")
-EMAIL_PATTERN = re.compile(r"[\w'%+-]+(\.[\w'%+-]+)*@[\w-]+(\.[\w-]+)+")
+EMAIL_PATTERN = re.compile(r"[\w'%+-]+(\.[\w'%+-]+)*@[\w-]+(\.[\w-]+)+", re.ASCII)
 ISO_DATE_PATTERN = re.compile(r"\d{4}-\d\d-\d\d([T ]\d\d:\d\d.*)?", re.ASCII)
 # A weekday name, an ordinal suffix or a time of day.
 IGNORED_DATE_PARTS_PATTERN = re.compile(
@@ -28,6 +30,11 @@ DATE_FORMATS = (
     *("%y %m %d", "%d %m %y", "%m %d %y"),
     *("%d %b %Y", "%d %B %Y", "%b %d %Y", "%B %d %Y", "%d %b %y"),
 )
+
+
+def get_cell(row: list[CellValue], column_index: int) -> CellValue:
+    """Google omits the trailing empty cells of a row."""
+    return row[column_index] if column_index < len(row) else ""
 
 
 def parse_text(value: CellValue) -> str:
@@ -66,7 +73,7 @@ def parse_number(value: CellValue) -> float | None:
     if isinstance(value, str):
         text = value.strip()
         return float(text.replace(",", ".")) if NUMBER_PATTERN.fullmatch(text) else None
-    return None if isinstance(value, bool) else value
+    return None if isinstance(value, bool) or abs(value) > MAX_NUMBER else value
 
 
 @lru_cache(maxsize=16_384, typed=True)
@@ -85,6 +92,7 @@ def list_date_readings(value: CellValue) -> tuple[date, ...]:
     return tuple(day for day in readings if MIN_YEAR <= day.year <= MAX_YEAR)
 
 
+@lru_cache(maxsize=16_384, typed=True)
 def parse_date(value: CellValue) -> date | None:
     """Return the date of a cell that has exactly one reading."""
     readings = list_date_readings(value)
@@ -97,7 +105,7 @@ def parse_datetime(value: CellValue) -> datetime | None:
         day = parse_date(value)
         return datetime.combine(day, time.min) if day else None
     if MIN_SERIAL <= value < MAX_SERIAL + 1:
-        return SERIAL_EPOCH + timedelta(seconds=round(value * SECONDS_PER_DAY))
+        return SERIAL_EPOCH + ONE_SECOND * round(value * SECONDS_PER_DAY)
     return None
 
 

@@ -1,3 +1,4 @@
+from datetime import date
 from operator import attrgetter
 
 from leavebook.domain.entities import Holiday
@@ -7,6 +8,7 @@ from leavebook.errors import LayoutError
 from leavebook.spreadsheet.cells import Rows
 from leavebook.spreadsheet.layout import DATA_TABS, HOLIDAYS, REQUESTS, SETTINGS, STAFF, TabLayout
 from leavebook.spreadsheet.metadata import SpreadsheetMetadata
+from leavebook.spreadsheet.readers import read_date, read_text
 from leavebook.spreadsheet.request_parser import parse_requests, report_overlaps
 from leavebook.spreadsheet.settings_parser import parse_settings
 from leavebook.spreadsheet.staff_parser import parse_staff
@@ -33,9 +35,7 @@ def parse_workbook(metadata: SpreadsheetMetadata, rows_by_tab: dict[str, Rows]) 
         tabs={layout.title: _describe_tab(table, metadata) for layout, table in tables.items()},
         organization=organization,
         diagnostics=[
-            diagnostic
-            for table in tables.values()
-            for diagnostic in sorted(table.diagnostics, key=attrgetter("row_number"))
+            diagnostic for table in tables.values() for diagnostic in table.list_diagnostics()
         ],
     )
 
@@ -52,15 +52,15 @@ def _describe_tab(table: Table, metadata: SpreadsheetMetadata) -> Tab:
         sheet_id=properties.sheet_id,
         title=properties.title,
         column_indexes=table.column_indexes,
-        first_row_number=table.get_first_row().number,
+        first_row_number=table.first_row_number,
         row_count=table.row_count,
     )
 
 
 def _parse_holidays(table: Table) -> list[Holiday]:
-    holidays_by_date = {}
-    for row in table:
-        day = row.read_date("date")
-        if day and day not in holidays_by_date:
-            holidays_by_date[day] = Holiday(day, row.read_text("name"))
+    holidays_by_date: dict[date, Holiday] = {}
+    dates, names = table.read_column("date", read_date), table.read_column("name", read_text)
+    for day, name in zip(dates, names, strict=True):
+        if day:
+            holidays_by_date.setdefault(day, Holiday(day, name))
     return sorted(holidays_by_date.values(), key=attrgetter("date"))

@@ -1,108 +1,112 @@
-"""Finds the header of a tab and gives access to its cells by column name."""
+"""Finds the header of a tab, reads its columns by name and collects their diagnostics.
 
-from collections.abc import Iterator
-from dataclasses import dataclass
-from datetime import date
+A column has few distinct values, so reading by column is several times faster than by row.
+"""
+
+from collections.abc import Iterable, Sequence
+from functools import lru_cache
+from inspect import signature
+from itertools import compress, islice, zip_longest
+from operator import itemgetter
+from typing import TypeVar
 
 from leavebook.errors import LayoutError, RowLimitExceededError
 from leavebook.spreadsheet import cells
 from leavebook.spreadsheet.cells import CellValue, Rows
 from leavebook.spreadsheet.diagnostics import MAX_VALUE_LENGTH, Diagnostic, DiagnosticCode
 from leavebook.spreadsheet.layout import TabLayout, normalize_name
+from leavebook.spreadsheet.readers import Reader, Value
 
 MAX_TITLE_ROW_COUNT = 10
 
+Entity = TypeVar("Entity")
+
 
 class Table:
+    """The filled rows of a tab. `row_numbers` and every column have one element for each."""
+
     def __init__(self, layout: TabLayout, rows: Rows) -> None:
         self.layout = layout
-        self.header_row_number, self.column_indexes = _find_header(layout, rows)
-        self.diagnostics: list[Diagnostic] = []
+        header_row_number, self.column_indexes = _find_header(layout, rows)
+        self.row_numbers: Sequence[int] = range(header_row_number + 1, len(rows) + 1)
         self._rows = rows
-        self._filled_row_numbers = [
-            row_number
-            for row_number in range(self.header_row_number + 1, len(rows) + 1)
-            if self._is_filled(rows[row_number - 1])
-        ]
-        self.row_count = len(self._filled_row_numbers)
+        self._columns = _transpose_rows(rows[header_row_number - 1 :], self.column_indexes)
+        self._codes_by_cell: dict[tuple[int, int], DiagnosticCode] = {}
+        self._employee_ids_by_row: dict[int, str | None] = {}
+        self._drop_blank_rows()
+        self.row_count = len(self.row_numbers)
+        self.first_row_number = next(iter(self.row_numbers), header_row_number + 1)
         check_row_limit(layout, self.row_count)
 
-    def __iter__(self) -> Iterator["Row"]:
-        return map(self.get_row, self._filled_row_numbers)
+    def get_column(self, column: str) -> Sequence[CellValue]:
+        """Return the raw cells. An optional column that the tab lacks is blank."""
+        return self._columns.get(column) or [""] * len(self.row_numbers)
 
-    def get_row(self, row_number: int) -> "Row":
-        values = self._rows[row_number - 1] if row_number <= len(self._rows) else []
-        return Row(self, row_number, map_columns(values, self.column_indexes))
+    def read_column(self, column: str, reader: Reader[Value]) -> list[Value]:
+        readings = list(map(lru_cache(maxsize=None, typed=True)(reader), self.get_column(column)))
+        codes = list(map(itemgetter(1), readings))
+        for row_number, code in compress(zip(self.row_numbers, codes, strict=True), codes):
+            self.report_cell(code, row_number, column)
+        return list(map(itemgetter(0), readings))
 
-    def get_first_row(self) -> "Row":
-        """Return the first filled row, or the blank row below the header."""
-        return next(iter(self), self.get_row(self.header_row_number + 1))
+    def keep_rows(self, selectors: Sequence[object]) -> None:
+        """Leave each row whose selector is falsy or missing out of later reads."""
+        if len(selectors) == len(self.row_numbers) and all(selectors):
+            return
+        self.row_numbers = list(compress(self.row_numbers, selectors))
+        self._columns = {
+            column: list(compress(values, selectors)) for column, values in self._columns.items()
+        }
 
-    def report(self, code: DiagnosticCode, row_number: int, column: str, employee_id: str) -> None:
-        """Add a diagnostic to a row that was read earlier."""
-        row = self.get_row(row_number)
-        row.employee_id = employee_id
-        row.report(code, column)
+    def assign_employees(self, employee_ids: Sequence[str | None]) -> None:
+        """Record whose each row is, which decides who sees its diagnostics."""
+        self._employee_ids_by_row = dict(zip(self.row_numbers, employee_ids, strict=True))
 
-    def _is_filled(self, values: list[CellValue]) -> bool:
-        for index in self.column_indexes.values():
-            value = values[index] if index < len(values) else ""
-            # An unticked checkbox reads as False, also in a row that nobody has filled in.
-            if value is not False and not cells.is_blank(value):
-                return True
-        return False
+    def report_cell(self, code: DiagnosticCode, row_number: int, column: str) -> None:
+        """Give a cell its diagnostic. A later one replaces an earlier one."""
+        self._codes_by_cell[row_number, self.column_indexes[column]] = code
 
+    def list_diagnostics(self) -> list[Diagnostic]:
+        return [
+            self._build_diagnostic(code, *position)
+            for position, code in sorted(self._codes_by_cell.items())
+        ]
 
-@dataclass(slots=True)
-class Row:
-    """One row of a table. Its `read_*` methods add a diagnostic for a value that needs fixing."""
-
-    table: Table
-    number: int
-    values: dict[str, CellValue]
-    employee_id: str | None = None
-
-    def report(self, code: DiagnosticCode, column: str) -> None:
-        value = self.values[column]
-        self.table.diagnostics.append(
-            Diagnostic(
-                code="error_cell" if cells.is_error(value) else code,
-                tab=self.table.layout.title,
-                row_number=self.number,
-                column_index=self.table.column_indexes[column],
-                value=cells.parse_text(value)[:MAX_VALUE_LENGTH],
-                employee_id=self.employee_id,
-            )
+    def _build_diagnostic(
+        self, code: DiagnosticCode, row_number: int, column_index: int
+    ) -> Diagnostic:
+        value = cells.get_cell(self._rows[row_number - 1], column_index)
+        return Diagnostic(
+            code="error_cell" if cells.is_error(value) else code,
+            tab=self.layout.title,
+            row_number=row_number,
+            column_index=column_index,
+            value=cells.parse_text(value)[:MAX_VALUE_LENGTH],
+            employee_id=self._employee_ids_by_row.get(row_number),
         )
 
-    def read_text(self, column: str) -> str:
-        value = self.values.get(column, "")
-        if cells.is_error(value):
-            self.report("error_cell", column)
-            return ""
-        return cells.parse_text(value)
-
-    def read_date(self, column: str) -> date | None:
-        value = self.values[column]
-        readings = cells.list_date_readings(value)
-        if len(readings) == 1:
-            if isinstance(value, str) and not cells.is_iso_date(value):
-                self.report("date_as_text", column)
-            return readings[0]
-        if readings:
-            self.report("ambiguous_date", column)
-        else:
-            self.report("missing_date" if cells.is_blank(value) else "invalid_date", column)
-        return None
+    def _drop_blank_rows(self) -> None:
+        indexes = range(len(self.row_numbers))
+        blank_indexes = set(indexes)
+        for values in self._columns.values():
+            # An unticked checkbox reads as False, also in a row that nobody has filled in.
+            blank_indexes = {
+                index
+                for index in blank_indexes
+                if values[index] is False or cells.is_blank(values[index])
+            }
+        self.keep_rows([index not in blank_indexes for index in indexes])
 
 
-def map_columns(values: list[CellValue], column_indexes: dict[str, int]) -> dict[str, CellValue]:
-    """Key the cells of a row by column name. Google omits a row's trailing empty cells."""
-    value_count = len(values)
-    return {
-        column: values[index] if index < value_count else ""
-        for column, index in column_indexes.items()
-    }
+def build_entities(entity_class: type[Entity], **columns: Iterable[object]) -> list[Entity]:
+    """Construct one entity per row, from one column of values per field."""
+    return list(map(entity_class, *(columns[name] for name in signature(entity_class).parameters)))
+
+
+def _transpose_rows(rows: Rows, column_indexes: dict[str, int]) -> dict[str, Sequence[CellValue]]:
+    """Return the cells below the header, which is the first of `rows`, by column."""
+    columns = list(islice(zip_longest(*rows, fillvalue=""), len(rows[0])))
+    return {column: columns[index][1:] for column, index in column_indexes.items()}
 
 
 def check_row_limit(layout: TabLayout, row_count: int) -> None:

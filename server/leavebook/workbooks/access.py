@@ -42,20 +42,27 @@ class WorkbookAccess:
         with self._revoke_on_refusal():
             can_edit_staff = self.client.can_edit_staff()
             version = self.client.read_fresh() if bypass_cache else self.client.read_cached()
-            viewer = self._build_viewer(version, can_edit_staff)
-        with self.resources.database.begin() as session:
+            registration = self._load_registration()
+            viewer = self._build_viewer(version, registration.creator_email, can_edit_staff)
+        if not registration.is_current(can_edit_staff):
             memberships.save_membership(
-                session, viewer.workbook, user_id=self.account.id, can_edit_staff=can_edit_staff
+                self.resources,
+                viewer.workbook,
+                user_id=self.account.id,
+                can_edit_staff=can_edit_staff,
             )
         return viewer
 
     def open_unverified(self) -> Viewer:
         """Open the workbook on an earlier verification. Its data must not be sent to the user."""
-        membership = memberships.find_membership(self.resources, self.workbook_id, self.account.id)
-        if membership is None:
+        creator_email, can_edit_staff, _ = self._load_registration()
+        if can_edit_staff is None:
             return self.open_verified(bypass_cache=False)
         with self._revoke_on_refusal():
-            return self._build_viewer(self.client.read_cached(), membership.can_edit_staff)
+            return self._build_viewer(self.client.read_cached(), creator_email, can_edit_staff)
+
+    def is_member(self) -> bool:
+        return self._load_registration().last_used_on is not None
 
     def lock_for_writing(self) -> AbstractContextManager[None]:
         # Checked first, so that a user without access cannot occupy the lock.
@@ -63,12 +70,15 @@ class WorkbookAccess:
             self.client.check_access()
         return lock_workbook(self.resources, self.workbook_id, "write")
 
-    def _build_viewer(self, version: WorkbookVersion, can_edit_staff: bool) -> Viewer:
+    def _load_registration(self) -> memberships.Registration:
+        return memberships.load_registration(self.resources, self.workbook_id, self.account.id)
+
+    def _build_viewer(
+        self, version: WorkbookVersion, creator_email: str | None, can_edit_staff: bool
+    ) -> Viewer:
         employee = version.workbook.organization.find_employee(self.account.email)
         if employee is None:
             raise EmployeeNotFoundError(f"No active Staff row has the email {self.account.email}")
-        with self.resources.database() as session:
-            creator_email = memberships.get_creator_email(session, self.workbook_id)
         return Viewer(
             workbook=version.workbook,
             content_hash=version.content_hash,

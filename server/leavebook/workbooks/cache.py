@@ -24,13 +24,6 @@ MAX_PARSED_ROW_COUNT = 130_000
 
 metadata_adapter = TypeAdapter(SpreadsheetMetadata)
 
-_parsed_workbooks: TTLCache[bytes, Workbook] = TTLCache(
-    maxsize=MAX_PARSED_ROW_COUNT,
-    ttl=RETENTION_DURATION.total_seconds(),
-    getsizeof=lambda workbook: sum(tab.row_count for tab in workbook.tabs.values()),
-)
-_parsed_workbooks_lock = Lock()
-
 
 @dataclass(frozen=True)
 class Content:
@@ -46,23 +39,33 @@ class WorkbookVersion:
     workbook: Workbook
 
 
+# This process's latest parse of each workbook, by workbook ID.
+_parsed_versions: TTLCache[str, WorkbookVersion] = TTLCache(
+    maxsize=MAX_PARSED_ROW_COUNT,
+    ttl=RETENTION_DURATION.total_seconds(),
+    getsizeof=lambda version: sum(tab.row_count for tab in version.workbook.tabs.values()),
+)
+_parsed_versions_lock = Lock()
+
+
 def get_fresh_hash_key(workbook_id: str) -> str:
     return f"workbook:{workbook_id}:fresh_hash"
 
 
 def parse_content(content_hash: bytes, content: Content) -> WorkbookVersion:
     """Parse `content`, unless this process has already parsed the same values."""
-    if version := _find_parsed_version(content_hash):
+    if version := _find_parsed_version(content.metadata.id, content_hash):
         return version
-    workbook = parse_workbook(content.metadata, content.rows_by_tab)
-    with _parsed_workbooks_lock:
-        _parsed_workbooks[content_hash] = workbook
-    return WorkbookVersion(content_hash, workbook)
+    version = WorkbookVersion(content_hash, parse_workbook(content.metadata, content.rows_by_tab))
+    with _parsed_versions_lock:
+        _parsed_versions[content.metadata.id] = version
+    return version
 
 
 class WorkbookCache:
     def __init__(self, redis: Redis, workbook_id: str) -> None:
         self._redis = redis
+        self._workbook_id = workbook_id
         self._content_key = f"workbook:{workbook_id}:content"
         self._fresh_hash_key = get_fresh_hash_key(workbook_id)
 
@@ -76,7 +79,7 @@ class WorkbookCache:
 
     def load_latest(self) -> WorkbookVersion | None:
         [content_hash] = self._load_fields("hash")
-        if content_hash and (version := _find_parsed_version(content_hash)):
+        if version := _find_parsed_version(self._workbook_id, content_hash):
             return version
         content_hash, payload = self._load_fields("hash", "payload")
         if content_hash is None or payload is None:
@@ -118,7 +121,7 @@ class WorkbookCache:
         return cast(list[bytes | None], self._redis.hmget(self._content_key, names))
 
 
-def _find_parsed_version(content_hash: bytes) -> WorkbookVersion | None:
-    with _parsed_workbooks_lock:
-        workbook = _parsed_workbooks.get(content_hash)
-    return WorkbookVersion(content_hash, workbook) if workbook else None
+def _find_parsed_version(workbook_id: str, content_hash: bytes | None) -> WorkbookVersion | None:
+    with _parsed_versions_lock:
+        version = _parsed_versions.get(workbook_id)
+    return version if version and version.content_hash == content_hash else None

@@ -2,6 +2,7 @@ import datetime
 from typing import Annotated
 
 from pydantic import Field, StringConstraints
+from typing_extensions import TypedDict
 
 from leavebook.domain.entities import LeaveType, RequestSource, RequestStatus, Role
 from leavebook.spreadsheet.diagnostics import DiagnosticCode
@@ -67,10 +68,11 @@ class RequestView(Schema):
     has_notice_failed: bool
 
 
-class AbsenceView(Schema):
-    employee_id: str
-    start_date: datetime.date
-    end_date: datetime.date
+# A snapshot holds thousands of these, which are built several times faster as plain dicts.
+class AbsenceView(TypedDict):
+    employeeId: str
+    startDate: datetime.date
+    endDate: datetime.date
 
 
 class HolidayView(Schema):
@@ -92,7 +94,7 @@ class Snapshot(Schema):
     settings: SettingsView
     staff: list[EmployeeView]
     requests: list[RequestView]
-    absences: list[AbsenceView]
+    absences: list[AbsenceView] = Field(description="Sorted by start date")
     holidays: list[HolidayView]
     diagnostics: list[DiagnosticView]
     diagnostic_count: int = Field(description="The number of diagnostics before the cap")

@@ -4,7 +4,7 @@ import hashlib
 from dataclasses import dataclass
 
 from leavebook.workbooks.access import Viewer, WorkbookAccess
-from leavebook.workbooks.views import build_snapshot
+from leavebook.workbooks.views import serialize_snapshot
 
 
 @dataclass(frozen=True)
@@ -19,7 +19,7 @@ def get_snapshot(
 ) -> SnapshotReply:
     if known_etag and not bypass_cache and _is_unchanged(access, known_etag):
         return SnapshotReply(known_etag)
-    reply = _serialize_snapshot(access, access.open_verified(bypass_cache=bypass_cache))
+    reply = _build_reply(access, access.open_verified(bypass_cache=bypass_cache))
     return SnapshotReply(reply.etag) if reply.etag == known_etag else reply
 
 
@@ -27,13 +27,13 @@ def _is_unchanged(access: WorkbookAccess, known_etag: str) -> bool:
     if access.etags.is_current(known_etag):
         return True
     # Most changes to a sheet, such as a colleague's new request, are invisible to this viewer.
-    return _serialize_snapshot(access, access.open_unverified()).etag == known_etag
+    return _build_reply(access, access.open_unverified()).etag == known_etag
 
 
-def _serialize_snapshot(access: WorkbookAccess, viewer: Viewer) -> SnapshotReply:
+def _build_reply(access: WorkbookAccess, viewer: Viewer) -> SnapshotReply:
     # Read before the snapshot is built, so that an event in between invalidates the saved ETag.
     revision = access.etags.get_revision()
-    body = build_snapshot(access.resources, viewer).model_dump_json().encode()
+    body = serialize_snapshot(access.resources, viewer)
     etag = f'"{hashlib.sha256(body).hexdigest()[:32]}"'
     access.etags.save_etag(
         etag, workbook=viewer.workbook, content_hash=viewer.content_hash, revision=revision

@@ -1,6 +1,11 @@
 """What each viewer may see of a workbook. All privacy filtering happens here."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import date
+from weakref import WeakKeyDictionary
+
+import orjson
 
 from leavebook.domain.entities import Employee, LeaveRequest, RequestStatus, Role
 from leavebook.domain.work_week import format_work_week
@@ -24,28 +29,43 @@ from leavebook.workbooks.schemas import (
 MAX_DIAGNOSTIC_COUNT = 200
 
 
-def build_snapshot(resources: Resources, viewer: Viewer) -> Snapshot:
+@dataclass(frozen=True)
+class PublicViews:
+    """The JSON of the bulk of a snapshot, which is the same for every viewer on one day."""
+
+    today: date
+    staff_by_id: dict[str, orjson.Fragment]
+    absences: orjson.Fragment
+
+
+_public_views_by_workbook: WeakKeyDictionary[Workbook, PublicViews] = WeakKeyDictionary()
+
+
+def serialize_snapshot(resources: Resources, viewer: Viewer) -> bytes:
     workbook = viewer.workbook
     organization = workbook.organization
     visible_staff = [viewer.employee, *organization.get_direct_reports(viewer.employee)]
     visible_ids = {employee.employee_id for employee in visible_staff}
+    public_views = _get_public_views(workbook)
+    staff_views = public_views.staff_by_id | {
+        employee.employee_id: _serialize_employee(employee, has_allowance=True)
+        for employee in visible_staff
+    }
     diagnostics = [
         diagnostic
         for diagnostic in workbook.diagnostics
         if viewer.is_owner or diagnostic.employee_id in visible_ids
     ]
-    return Snapshot(
+    snapshot = Snapshot(
         workbook=build_workbook_view(viewer),
         settings=SettingsView(
             work_week=format_work_week(organization.settings.work_week),
             year_start=organization.settings.year_start,
             time_zone=str(workbook.time_zone),
         ),
-        staff=[
-            _build_employee_view(employee, visible_ids) for employee in organization.active_staff
-        ],
+        staff=[],
         requests=build_request_views(resources, workbook, visible_staff),
-        absences=_list_absences(workbook),
+        absences=[],
         holidays=[
             HolidayView(date=holiday.date, name=holiday.name) for holiday in organization.holidays
         ],
@@ -55,6 +75,8 @@ def build_snapshot(resources: Resources, viewer: Viewer) -> Snapshot:
         ],
         diagnostic_count=len(diagnostics),
     )
+    bulk_fields = {"staff": list(staff_views.values()), "absences": public_views.absences}
+    return orjson.dumps(snapshot.model_dump(mode="json") | bulk_fields)
 
 
 def build_workbook_view(viewer: Viewer) -> WorkbookView:
@@ -76,8 +98,8 @@ def build_request_views(
 ) -> list[RequestView]:
     """Return every request of `employees` in full."""
     requests = workbook.organization.list_requests(employees)
-    with resources.database() as session:
-        histories = load_histories(session, workbook.metadata.id, requests)
+    with resources.engine.connect() as connection:
+        histories = load_histories(connection, workbook.metadata.id, requests)
     return [
         _build_request_view(workbook, request, histories[request.row_number])
         for request in requests
@@ -91,9 +113,21 @@ def _get_role(viewer: Viewer) -> Role:
     return Role.APPROVER if has_reports else Role.EMPLOYEE
 
 
-def _build_employee_view(employee: Employee, visible_ids: Collection[str]) -> EmployeeView:
-    is_visible = employee.employee_id in visible_ids
-    return EmployeeView(
+def _get_public_views(workbook: Workbook) -> PublicViews:
+    today = workbook.get_today()
+    views = _public_views_by_workbook.get(workbook)
+    if views is None or views.today != today:
+        staff_by_id = {
+            employee.employee_id: _serialize_employee(employee, has_allowance=False)
+            for employee in workbook.organization.active_staff
+        }
+        views = PublicViews(today, staff_by_id, _serialize_absences(workbook, today))
+        _public_views_by_workbook[workbook] = views
+    return views
+
+
+def _serialize_employee(employee: Employee, *, has_allowance: bool) -> orjson.Fragment:
+    view = EmployeeView(
         employee_id=employee.employee_id,
         full_name=employee.full_name,
         email=employee.email,
@@ -101,11 +135,12 @@ def _build_employee_view(employee: Employee, visible_ids: Collection[str]) -> Em
         position=employee.position,
         department=employee.department,
         approver_id=employee.approver_id,
-        annual_allowance=employee.annual_allowance if is_visible else None,
-        carry_over=employee.carry_over if is_visible else None,
+        annual_allowance=employee.annual_allowance if has_allowance else None,
+        carry_over=employee.carry_over if has_allowance else None,
         active=employee.active,
         work_week=format_work_week(employee.work_week) if employee.work_week else None,
     )
+    return orjson.Fragment(view.model_dump_json())
 
 
 def _build_request_view(
@@ -131,17 +166,17 @@ def _build_request_view(
     )
 
 
-def _list_absences(workbook: Workbook) -> list[AbsenceView]:
-    today = workbook.get_today()
-    return [
-        AbsenceView(
-            employee_id=request.employee_id,
-            start_date=request.start_date,
-            end_date=request.end_date,
-        )
+def _serialize_absences(workbook: Workbook, today: date) -> orjson.Fragment:
+    absences = sorted(
+        (request.start_date, request.end_date, request.employee_id)
         for request in workbook.organization.list_requests()
         if request.end_date >= today and request.status is RequestStatus.APPROVED
+    )
+    views = [
+        AbsenceView(employeeId=employee_id, startDate=start_date, endDate=end_date)
+        for start_date, end_date, employee_id in absences
     ]
+    return orjson.Fragment(orjson.dumps(views))
 
 
 def _build_diagnostic_view(workbook: Workbook, diagnostic: Diagnostic) -> DiagnosticView:

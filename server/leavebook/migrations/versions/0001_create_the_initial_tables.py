@@ -1,4 +1,4 @@
-"""Create the initial tables"""
+"""Create the initial tables."""
 
 import sqlalchemy as sa
 from alembic import op
@@ -21,6 +21,7 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("employee_key", IDENTIFIER, nullable=False),
         sa.Column("content", sa.JSON(none_as_null=True), nullable=True),
         sa.Column("failure_count", sa.Integer(), nullable=False),
         sa.Column("next_attempt_at", sa.DateTime(), nullable=True),
@@ -29,11 +30,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("workbook_id", "request_key", "kind", name=op.f("pk_mails")),
         mysql_charset="utf8mb4",
     )
+    op.create_index(op.f("ix_mails_employee_key"), "mails", ["employee_key"], unique=False)
     op.create_index(op.f("ix_mails_next_attempt_at"), "mails", ["next_attempt_at"], unique=False)
     op.create_table(
         "tracked_requests",
         sa.Column("workbook_id", IDENTIFIER, nullable=False),
         sa.Column("request_key", IDENTIFIER, nullable=False),
+        sa.Column("employee_key", IDENTIFIER, nullable=False),
         sa.Column("fingerprint", IDENTIFIER, nullable=False),
         sa.Column("first_seen_on", sa.Date(), nullable=False),
         sa.Column("needs_notice", sa.Boolean(), nullable=False),
@@ -41,6 +44,9 @@ def upgrade() -> None:
         sa.Column("decided_on", sa.Date(), nullable=True),
         sa.PrimaryKeyConstraint("workbook_id", "request_key", name=op.f("pk_tracked_requests")),
         mysql_charset="utf8mb4",
+    )
+    op.create_index(
+        op.f("ix_tracked_requests_employee_key"), "tracked_requests", ["employee_key"], unique=False
     )
     op.create_table(
         "users",
@@ -120,6 +126,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
     op.drop_table("users")
+    op.drop_index(op.f("ix_tracked_requests_employee_key"), table_name="tracked_requests")
     op.drop_table("tracked_requests")
     op.drop_index(op.f("ix_mails_next_attempt_at"), table_name="mails")
+    op.drop_index(op.f("ix_mails_employee_key"), table_name="mails")
     op.drop_table("mails")

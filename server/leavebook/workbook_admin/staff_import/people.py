@@ -10,7 +10,7 @@ from leavebook.spreadsheet import cells
 from leavebook.spreadsheet.cells import CellValue, Rows
 from leavebook.spreadsheet.diagnostics import MAX_VALUE_LENGTH
 from leavebook.spreadsheet.layout import STAFF
-from leavebook.spreadsheet.staff_parser import INACTIVE_VALUES
+from leavebook.spreadsheet.readers import INACTIVE_VALUES
 from leavebook.workbook_admin.schemas import RowProblem, RowProblemCode
 from leavebook.workbook_admin.staff_import.headers import FIELDS_BY_HEADER, Header, find_header
 

@@ -98,7 +98,8 @@ const useStyles = createThemedStyles((colors) => ({
   name: { width: 80, alignSelf: "center", paddingRight: 4 },
   columns: { flex: 1, flexDirection: "row" },
   column: { flex: 1, alignItems: "center", justifyContent: "center" },
-  weekend: { backgroundColor: colors.surfaceVariant },
+  // The margin covers the divider above, so that the column runs through all rows.
+  weekend: { marginTop: -1, backgroundColor: colors.surfaceVariant },
   dayLabel: { alignItems: "center", minWidth: 26, marginVertical: 4, borderRadius: 10 },
   barSlot: { position: "absolute", height: "100%", justifyContent: "center", paddingHorizontal: 3 },
   bar: { height: 26, borderWidth: 1, borderRadius: RADII.pill },

@@ -20,7 +20,7 @@ export const buildListSections = ({ absences, holidays, weeks, today }, localiza
 
   // A person with overlapping rows in the sheet is off today only once.
   const todayRows = new Map(
-    rows.filter((row) => row.startDate <= today).map((row) => [row.employeeId, row]),
+    rows.filter((row) => row.startDate <= today).map((row) => [row.employee, row]),
   );
   const weekSections = weeks
     .map((week) => ({

@@ -1,6 +1,6 @@
 import { createSelector } from "@reduxjs/toolkit";
 import { findOverlappingAbsences } from "../../../domain/absences";
-import { addDays, compareStartDates, getWeekStart, listWeekStarts } from "../../../domain/dates";
+import { addDays, getWeekStart, listWeekStarts } from "../../../domain/dates";
 import { selectSnapshot, selectToday } from "../../sync";
 
 export const UPCOMING_DAY_COUNT = 60;
@@ -11,9 +11,7 @@ export const selectSchedule = createSelector([selectSnapshot, selectToday], (sna
   const period = { startDate: getWeekStart(today), endDate: addDays(today, UPCOMING_DAY_COUNT) };
   return {
     today,
-    absences: findOverlappingAbsences(snapshot.absences, snapshot.staff, period).sort(
-      compareStartDates,
-    ),
+    absences: findOverlappingAbsences(snapshot.absences, snapshot.staff, period),
     holidays: snapshot.holidays.filter(({ date }) => today <= date && date <= period.endDate),
     weeks: listWeekStarts(period).map((startDate) => ({
       startDate,
