@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { useMemo, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Dropdown } from "react-native-element-dropdown";
@@ -24,6 +24,7 @@ const Select = ({
   const { t } = useTranslation();
   const colors = useColors();
   const styles = useStyles();
+  const dropdownRef = useRef(null);
   // The dropdown writes an index into each of its items, so it gets copies.
   const items = useMemo(() => options.map((option) => ({ ...option })), [options]);
   const selectedLabel = options.find((option) => option.value === value)?.label ?? placeholder;
@@ -44,30 +45,40 @@ const Select = ({
   );
 
   return (
-    <Dropdown
-      accessibilityLabel={`${label}: ${selectedLabel}`}
-      data={items}
-      labelField="label"
-      valueField="value"
-      value={value}
-      placeholder={placeholder}
-      search={isSearchable}
-      searchQuery={matchesQuery}
-      searchPlaceholder={t("common.search")}
-      searchPlaceholderTextColor={colors.textSecondary}
-      autoScroll={false}
-      inverted={false}
-      activeColor={colors.surfaceVariant}
-      renderItem={renderItem}
-      renderLeftIcon={renderLeading}
-      renderRightIcon={() => <Icon name="chevron-down" />}
-      onChange={(item) => onChange(item.value)}
-      style={style}
-      containerStyle={styles.menu}
-      inputSearchStyle={styles.search}
-      selectedTextStyle={trigger ? styles.hidden : styles.selectedText}
-      placeholderStyle={styles.placeholder}
-    />
+    // The library's own trigger has no role, and does not announce its value.
+    <View
+      accessible
+      role="combobox"
+      aria-label={`${label}: ${selectedLabel}`}
+      accessibilityActions={[{ name: "activate" }]}
+      onAccessibilityAction={() => dropdownRef.current.open()}
+    >
+      <Dropdown
+        ref={dropdownRef}
+        accessibilityLabel={label}
+        data={items}
+        labelField="label"
+        valueField="value"
+        value={value}
+        placeholder={placeholder}
+        search={isSearchable}
+        searchQuery={matchesQuery}
+        searchPlaceholder={t("common.search")}
+        searchPlaceholderTextColor={colors.textSecondary}
+        autoScroll={false}
+        inverted={false}
+        activeColor={colors.surfaceVariant}
+        renderItem={renderItem}
+        renderLeftIcon={renderLeading}
+        renderRightIcon={() => <Icon name="chevron-down" />}
+        onChange={(item) => onChange(item.value)}
+        style={style}
+        containerStyle={styles.menu}
+        inputSearchStyle={styles.search}
+        selectedTextStyle={trigger ? styles.hidden : styles.selectedText}
+        placeholderStyle={styles.placeholder}
+      />
+    </View>
   );
 };
 

@@ -35,7 +35,8 @@ const SettingsScreen = ({ navigation }) => {
             isFlush
             leading={<Avatar name={user.name} />}
             title={user.name}
-            subtitle={user.email} minTextWidth={160}
+            subtitle={user.email}
+            minTextWidth={160}
             badge={<Badge tone="brand" label={t(`roles.${role}`)} />}
           />
         </Card>

@@ -3,12 +3,13 @@ import syncApi from "../api/syncApi";
 import { getNextSequence } from "../lib/sequence";
 import { selectCacheEntry, snapshotReceived } from "./cacheSlice";
 import scheduleRetry from "./scheduleRetry";
-import { retryCleared, selectCacheSequence, selectIsConnected } from "./syncSlice";
+import { readRefused, retryCleared, selectCacheSequence, selectIsConnected } from "./syncSlice";
 
-const recordFailure = (target, error) => (dispatch) => {
+const recordFailure = (target, error, sequence) => (dispatch) => {
   if (isWorkbookProblem(error)) {
     const problem = { code: error.code, details: error.details };
     dispatch(workbookUpdated({ id: target.workbookId, problem }));
+    dispatch(readRefused({ workbookId: target.workbookId, sequence }));
     dispatch(retryCleared(target));
   } else if (error.code !== "aborted") {
     dispatch(scheduleRetry(target, error));
@@ -30,13 +31,13 @@ const fetchSnapshot =
     try {
       reply = await syncApi.getSnapshot(apiClient, workbookId, { etag, bypassCache });
     } catch (error) {
-      if (!isOutdated()) dispatch(recordFailure(target, error));
+      if (!isOutdated()) dispatch(recordFailure(target, error, sequence));
       return false;
     }
 
     if (!isListed()) return false;
     // Newer data arrived meanwhile. The server's cache has the later of the two, so ask it again.
-    if (reply && isOutdated()) return dispatch(fetchSnapshot(workbookId));
+    if (isOutdated()) return reply ? dispatch(fetchSnapshot(workbookId)) : true;
     if (reply) dispatch(snapshotReceived({ workbookId, sequence, ...reply }));
     dispatch(
       workbookUpdated({

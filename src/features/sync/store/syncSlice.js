@@ -17,7 +17,7 @@ export const syncSlice = createSlice({
     // Each is { workbookId, operation: "read" | "send", code, failureCount, retryAt }.
     retries: [],
     sendingWorkbookIds: [],
-    // For each workbook, the sequence number of the newest data in its cache.
+    // For each workbook, the sequence number of the newest reply that was applied.
     cacheSequences: {},
   }),
   reducers: {
@@ -26,6 +26,9 @@ export const syncSlice = createSlice({
     },
     connectionChanged(state, { payload: isConnected }) {
       state.isConnected = isConnected;
+    },
+    readRefused(state, { payload: { workbookId, sequence } }) {
+      state.cacheSequences[workbookId] = sequence;
     },
     retryScheduled(state, { payload: retry }) {
       state.retries = [...state.retries.filter((other) => !isSameOperation(other, retry)), retry];
@@ -73,6 +76,7 @@ export const syncSlice = createSlice({
 export const {
   clockTicked,
   connectionChanged,
+  readRefused,
   retryScheduled,
   retryStarted,
   retryCleared,

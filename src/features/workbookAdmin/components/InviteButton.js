@@ -5,6 +5,12 @@ import { Button, Sheet, useOpenUrl } from "../../../components";
 import { selectActiveWorkbook } from "../../workbooks";
 import OnlineButton from "./OnlineButton";
 
+const MAX_PREFILLED_EMAIL_COUNT = 100;
+
+/** Google Sheets opens its sharing dialog for the addresses in `userstoinvite`. */
+const buildSharingUrl = (spreadsheetUrl, emails) =>
+  `${spreadsheetUrl}?userstoinvite=${encodeURIComponent(emails.slice(0, MAX_PREFILLED_EMAIL_COUNT).join(","))}`;
+
 /** Starts `job` after a confirmation, or leads to the spreadsheet's own sharing. */
 const InviteButton = ({ preview, job }) => {
   const { t } = useTranslation();
@@ -20,7 +26,11 @@ const InviteButton = ({ preview, job }) => {
 
   if (!preview.canShare)
     return (
-      <Button icon="open-outline" label={t("invite.manualButton")} onPress={() => openUrl(url)} />
+      <Button
+        icon="open-outline"
+        label={t("invite.manualButton")}
+        onPress={() => openUrl(buildSharingUrl(url, preview.uninvitedEmails))}
+      />
     );
   return (
     <>
