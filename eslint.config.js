@@ -48,7 +48,15 @@ const MISSING_IN_HERMES = [
 ];
 
 module.exports = defineConfig([
-  globalIgnores(["android", "ios", "build", "server", "**/.expo", "**/dist", "src/api/schema.d.ts"]),
+  globalIgnores([
+    "android",
+    "ios",
+    "build",
+    "server",
+    "**/.expo",
+    "**/dist",
+    "src/api/schema.d.ts",
+  ]),
   expoConfig,
   {
     rules: {

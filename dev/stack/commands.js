@@ -1,5 +1,6 @@
 const { execFileSync } = require("node:child_process");
 const path = require("node:path");
+const { parseEnv } = require("node:util");
 
 const ROOT_DIRECTORY = path.resolve(__dirname, "../..");
 const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, "server");
@@ -14,7 +15,7 @@ const prepareServerEnvironment = ({ apiUrl, googleUrl, smtpPort, previewUrl, sto
     stdio: ["ignore", "pipe", "inherit"],
   });
   return {
-    ...JSON.parse(output),
+    ...parseEnv(output.toString()),
     APP_REDIRECT_URIS: JSON.stringify(["leavebook://auth", `${previewUrl}/`]),
     CORS_ORIGINS: JSON.stringify([previewUrl]),
     // Every test login comes from this one address.

@@ -8,7 +8,7 @@ from dev.environment import get_database_url, get_redis_url
 from leavebook.migrate import upgrade_database
 
 
-def prepare_storage(profile: str | None) -> None:
+def prepare_storage(profile: str | None, *, skip_migrations: bool = False) -> None:
     """Create and migrate the database. A profile's own databases are emptied first."""
     database_url = make_url(get_database_url(profile))
     try:
@@ -27,4 +27,5 @@ def prepare_storage(profile: str | None) -> None:
                 redis.flushdb()
     except RedisError as error:
         sys.exit(f"Cannot use Redis; start it or set REDIS_URL. {error}")
-    upgrade_database(get_database_url(profile))
+    if not skip_migrations:
+        upgrade_database(get_database_url(profile))
