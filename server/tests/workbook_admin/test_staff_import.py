@@ -84,6 +84,12 @@ def test_private_columns_never_reach_the_sheet(company):
     assert "secret" not in str(company.get_rows("Staff"))
 
 
+def test_honorific_does_not_fill_a_blank_job_title(company):
+    import_file(company, "Title,Email,Job title\nDr,zoe@acme.example,")
+
+    assert list_new_values(company, "position") == [""]
+
+
 def test_preview_writes_nothing(company):
     response = import_file(company, CSV_TEXT, dryRun=True)
 

@@ -79,4 +79,4 @@ def _convert_cell(value: object) -> CellValue:
 
 
 def _count_header_fields(rows: Rows) -> int:
-    return len(find_header(rows).list_fields())
+    return len(find_header(rows).names_by_field)

@@ -3,12 +3,13 @@
 import re
 from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import cached_property
 
 from leavebook.spreadsheet.cells import CellValue, Rows, is_blank, is_error
 from leavebook.spreadsheet.layout import normalize_name
 from leavebook.spreadsheet.table import MAX_TITLE_ROW_COUNT
 
-# Each field takes the first of its columns that has a value in the row.
+# In order of preference.
 HEADERS_BY_FIELD = {
     "email": (
         *("work email", "business email", "company email", "email", "email address"),
@@ -49,6 +50,9 @@ FIELDS_BY_HEADER = {
     for field, headers in HEADERS_BY_FIELD.items()
     for header in headers
 }
+# Where its preferred column is blank, such a field takes the next. Others must not: beside
+# "Job title", a "Title" column holds "Dr".
+FIELDS_WITH_FALLBACK = frozenset({"email", "mobile", "manager"})
 # Such as "[Required]" or "(days)".
 HEADER_REMARK_PATTERN = re.compile(r"\[[^\[\]]*\]|\([^()]*\)")
 PRIVATE_LABEL_PATTERN = re.compile(r"home|personal|private", re.IGNORECASE)
@@ -59,16 +63,22 @@ class Header:
     row_number: int
     names: list[str]
 
-    def list_fields(self) -> set[str]:
-        return {FIELDS_BY_HEADER[name] for name in self.names if name in FIELDS_BY_HEADER}
+    @cached_property
+    def names_by_field(self) -> dict[str, list[str]]:
+        names_by_field: dict[str, list[str]] = {}
+        for name, field in FIELDS_BY_HEADER.items():
+            if name in self.names:
+                names_by_field.setdefault(field, []).append(name)
+        return names_by_field
 
     def read_record(self, row: Sequence[CellValue]) -> dict[str, CellValue]:
         """Return the fields that `row` fills in."""
         values = dict(zip(self.names, row, strict=False))
         record: dict[str, CellValue] = {}
-        for name, field in FIELDS_BY_HEADER.items():
-            if name in values and not _is_ignored(name, values):
-                record.setdefault(field, values[name])
+        for field, names in self.names_by_field.items():
+            for name in names if field in FIELDS_WITH_FALLBACK else names[:1]:
+                if name in values and not _is_ignored(name, values):
+                    record.setdefault(field, values[name])
         return record
 
 
@@ -78,7 +88,7 @@ def find_header(rows: Rows) -> Header:
         Header(row_number, [_normalize_header(str(value)) for value in row])
         for row_number, row in enumerate(rows[: MAX_TITLE_ROW_COUNT + 1], start=1)
     ]
-    return max(candidates, key=lambda header: len(header.list_fields()), default=Header(1, []))
+    return max(candidates, key=lambda header: len(header.names_by_field), default=Header(1, []))
 
 
 def _normalize_header(text: str) -> str:

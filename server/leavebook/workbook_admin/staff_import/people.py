@@ -59,7 +59,7 @@ def parse_people(rows: Rows) -> tuple[list[ImportedPerson], list[RowProblem]]:
 
 
 def _check_header(header: Header) -> None:
-    if "email" not in header.list_fields():
+    if "email" not in header.names_by_field:
         raise InvalidFileError("No header names an email column", reason="missing_email_column")
     for name in FIELDS_BY_HEADER:
         if header.names.count(name) > 1:
@@ -112,8 +112,10 @@ def _parse_person(header: Header, row_number: int, row: list[CellValue]) -> Impo
 
 
 def _read_text(record: dict[str, CellValue], *fields: str) -> str:
-    words = [word for field in fields for word in cells.parse_text(record.get(field, "")).split()]
-    return unicodedata.normalize("NFC", " ".join(words))
+    text = " ".join(cells.parse_text(record.get(field, "")) for field in fields)
+    # Google Contacts joins several values of one cell with ":::".
+    first_value = text.partition(":::")[0].replace("\0", "")
+    return " ".join(unicodedata.normalize("NFKC", first_value).split())
 
 
 def _read_day_count(value: CellValue | None, code: RowProblemCode, minimum: int) -> CellValue:
