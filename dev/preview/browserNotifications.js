@@ -7,7 +7,7 @@ const tapListeners = new Set();
 
 // Draws a notification as a banner at the top of the page.
 const browserNotifications = {
-  getPermission: async () => "granted",
+  getPermission: async () => localStorage.getItem("notificationPermission") ?? "granted",
   requestPermission: async () => {},
 
   async show({ title, body, data }) {

@@ -28,6 +28,8 @@ test("set-up tools", async ({ phone, page, capture, fernhill }) => {
 
   await phone.tapButton(t("import.title"));
   await capture("manage-import");
+  await phone.chooseFile({ name: "names.csv", mimeType: "text/csv", buffer: Buffer.from("Name") });
+  await capture("manage-import-error", t("errors.invalid_file.title"));
   await phone.chooseFile({
     name: "staff.csv",
     mimeType: "text/csv",
@@ -47,6 +49,26 @@ test("set-up tools", async ({ phone, page, capture, fernhill }) => {
   await capture("manage-invite-progress", t("invite.running", { doneCount: 1, totalCount: 2 }));
   await page.getByRole("progressbar").first().waitFor({ state: "hidden" });
   await capture("manage-invite-failed");
+});
+
+test("sharing without Drive access", async ({
+  phone,
+  context,
+  capture,
+  createCompany,
+  getEmail,
+}) => {
+  const { t } = phone;
+  const spreadsheet = await createCompany();
+  await phone.signIn(getEmail("priya"), "Untick Drive access");
+  await phone.submitWorkbookForm("connect", spreadsheet.id);
+  await phone.tapButton(t("settings.title"));
+  await phone.tapButton(t("manage.title"));
+  await phone.tapButton(t("invite.title"));
+  await capture("manage-invite-manual", t("invite.manualTitle"));
+  await phone.goBack();
+  await context.setOffline(true);
+  await capture("manage-offline", t("sync.offline"));
 });
 
 test("new leave year", async ({ phone, capture, fernhill }) => {

@@ -93,6 +93,10 @@ test("settings", async ({ phone, page, capture, fernhill }) => {
   await phone.goBack();
   await phone.tapButton(t("settings.language"));
   await capture("settings-language");
+  await page.evaluate(() => localStorage.setItem("notificationPermission", "denied"));
+  await page.reload();
+  await phone.tapButton(t("settings.title"));
+  await capture("settings-notifications-denied", t("settings.notificationsBlocked"));
   await page.goto(`/?link=/join/${fernhill.id}`);
   await capture("workbooks-join", t("workbooks.join.title"));
 });

@@ -11,7 +11,8 @@ import SectionHeading from "./SectionHeading";
 // A search or filter replaces the rows, so the list must not follow the ones that were visible.
 const FIXED_SCROLL_POSITION = { disabled: true };
 
-const getItemType = (item) => item.type;
+// The ends of a card have their own borders, so they are recycled apart from its middle rows.
+const getItemType = ({ type, isFirst, isLast }) => `${type}/${isFirst}/${isLast}`;
 
 const ListItem = ({ item, renderRow }) => {
   const styles = useStyles();

@@ -81,6 +81,7 @@ const styles = StyleSheet.create({
   grid: { gap: 4 },
   week: { flexDirection: "row", gap: 4 },
   cell: {
+    overflow: "hidden",
     flex: 1,
     alignItems: "center",
     justifyContent: "center",
