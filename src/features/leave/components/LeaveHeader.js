@@ -25,7 +25,7 @@ const LeaveHeader = () => {
           {yearStart ? `${title} · ${formatLeaveYear(getLeaveYear(yearStart, today))}` : title}
         </AppText>
         <AppText role="heading" variant="title" {...textProps}>
-          {t("leave.greeting", { name: getFirstName(name), fullName: name })}
+          {t("leave.greeting", { name: getFirstName(name) })}
         </AppText>
       </View>
       <SettingsButton variant="onGradient" />
