@@ -88,3 +88,9 @@ def api(shared_api, resources, clock):
 @pytest.fixture
 def company(api, google, resources):
     return Company(api, google, resources)
+
+
+@pytest.fixture
+def real_time_company(shared_api, google, resources):
+    """For tests with a second process, whose clock cannot be fixed."""
+    return Company(shared_api, google, resources)

@@ -102,6 +102,15 @@ def end_sessions(resources: Resources, *, user_id: int, session_id: str | None =
         resources.redis.publish(get_session_channel(ended_id), "ended")
 
 
+def end_expired_sessions(resources: Resources) -> None:
+    """Clean up after phones that signed out while offline, or that removed the app."""
+    with resources.database() as session:
+        query = select(UserSession).where(UserSession.expires_at <= datetime.now(UTC))
+        expired_sessions = session.scalars(query).all()
+    for expired_session in expired_sessions:
+        end_sessions(resources, user_id=expired_session.user_id, session_id=expired_session.id)
+
+
 def get_session_channel(session_id: str) -> str:
     """Return the Redis channel that announces the end of a session."""
     return f"session:{session_id}"

@@ -19,7 +19,8 @@ MAX_RETRY_DELAY = timedelta(minutes=30)
 # About four days of retries.
 MAX_FAILURE_COUNT = 200
 SEND_LOCK_DURATION = timedelta(minutes=2)
-BATCH_SIZE = 50
+# The next run continues after this, so SMTP timeouts cannot occupy every worker thread.
+MAX_RUN_DURATION = timedelta(seconds=5)
 
 MailId = tuple[str, str, MailKind]
 
@@ -28,19 +29,19 @@ logger = logging.getLogger(__name__)
 
 def send_due_mails(resources: Resources) -> None:
     """Send the mails whose `next_attempt_at` has come, oldest first."""
-    for _ in range(BATCH_SIZE):
+    deadline = datetime.now(UTC) + MAX_RUN_DURATION
+    while (now := datetime.now(UTC)) < deadline:
         with resources.database() as session:
             mail = session.scalar(
                 select(Mail)
-                .where(Mail.next_attempt_at <= datetime.now(UTC))
+                .where(Mail.next_attempt_at <= now)
+                .where(Mail.locked_until.is_(None) | (Mail.locked_until <= now))
                 .order_by(Mail.next_attempt_at)
                 .limit(1)
             )
-        # After a failure the next run continues, so an SMTP outage cannot occupy every worker.
-        if mail is None or not send_mail(
-            resources, (mail.workbook_id, mail.request_key, mail.kind)
-        ):
+        if mail is None:
             return
+        send_mail(resources, (mail.workbook_id, mail.request_key, mail.kind))
 
 
 def send_mail(resources: Resources, mail_id: MailId) -> datetime | None:

@@ -3,6 +3,7 @@ from datetime import timedelta
 import jwt
 
 from leavebook.auth.models import User
+from leavebook.auth.sessions import end_expired_sessions
 from tests.support.api_user import get_error
 
 UNAUTHENTICATED = (401, "unauthenticated")
@@ -66,6 +67,14 @@ def test_sign_out_leaves_another_phone_signed_in(company):
 
 def test_last_sign_out_deletes_the_google_token(company, resources):
     company.owner.sign_out()
+
+    assert get_stored_google_token(resources, company.owner) is None
+
+
+def test_expiry_of_the_last_session_deletes_the_google_token(company, resources, clock):
+    clock.shift(timedelta(days=181))
+
+    end_expired_sessions(resources)
 
     assert get_stored_google_token(resources, company.owner) is None
 

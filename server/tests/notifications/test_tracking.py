@@ -62,6 +62,16 @@ def test_sorting_sends_nothing_again(company, google, request_id):
     assert len(google.mails) == 2
 
 
+def test_failed_mail_does_not_hold_up_the_next(company, google):
+    company.add_request()
+    company.add_request(employeeId="ben")
+    company.add_fault("mail", "error")
+
+    company.run_polls(2)
+
+    assert len(google.mails) == 1
+
+
 def test_first_connection_sends_nothing(company, google, resources, clock):
     with resources.database.begin() as session:
         session.execute(delete(Membership))

@@ -12,7 +12,6 @@ from dev.processes import find_free_port, run_api, wait_until
 from leavebook.polling.poll import poll_workbook
 from leavebook.polling.presence import SOCKETS_KEY
 from leavebook.polling.schedule import claim_due_workbooks
-from tests.support.company import Company
 
 NEXT_YEAR = datetime.now(UTC).year + 1
 DATES = {"startDate": f"{NEXT_YEAR}-06-01", "endDate": f"{NEXT_YEAR}-06-07"}
@@ -27,10 +26,9 @@ def socket_port(environment):
 
 
 @pytest.fixture
-def company(shared_api, google, resources):
-    company = Company(shared_api, google, resources)
-    company.owner.refresh_snapshot()
-    return company
+def company(real_time_company):
+    real_time_company.owner.refresh_snapshot()
+    return real_time_company
 
 
 @pytest.fixture

@@ -4,10 +4,10 @@ from dev.processes import run_module, wait_until
 
 
 @pytest.fixture
-def company(company):
-    company.remove_access("maya")
-    company.remove_access("ben")
-    return company
+def company(real_time_company):
+    real_time_company.remove_access("maya")
+    real_time_company.remove_access("ben")
+    return real_time_company
 
 
 @pytest.fixture
