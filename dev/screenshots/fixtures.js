@@ -19,8 +19,10 @@ const test = e2eTest.extend({
     await provide(async (name, expectedText) => {
       if (expectedText) await phone.findText(expectedText).waitFor();
       for (const { viewport, insets } of PHONES) {
-        await page.setViewportSize(viewport);
+        // The insets go first, because an open bottom sheet takes its height at the resize.
         await session.send("Emulation.setSafeAreaInsetsOverride", { insets });
+        await page.waitForTimeout(SETTLE_MS);
+        await page.setViewportSize(viewport);
         for (const colorScheme of ["dark", "light"]) {
           await page.emulateMedia({ colorScheme });
           await page.waitForTimeout(SETTLE_MS);

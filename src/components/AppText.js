@@ -3,6 +3,8 @@ import { FONTS, TEXT_STYLES, useColors } from "../theme";
 
 const SECONDARY_VARIANTS = ["caption", "label"];
 const MAX_FONT_SCALE = 2;
+// Text that is already large grows less, so that its words still fit on one line.
+const MAX_FONT_SCALES = { display: 1.4, title: 1.4, subtitle: 1.6 };
 
 const AppText = ({
   variant = "body",
@@ -16,7 +18,7 @@ const AppText = ({
   const colors = useColors();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[
         TEXT_STYLES[variant],
         { color: color ?? (isSecondary ? colors.textSecondary : colors.text) },

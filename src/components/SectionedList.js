@@ -1,6 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import { useCallback, useEffect, useMemo, useRef } from "react";
-import { View } from "react-native";
+import { Keyboard, View } from "react-native";
 import { createThemedStyles, RADII, SPACING } from "../theme";
 import AppText from "./AppText";
 import Card from "./Card";
@@ -84,7 +84,7 @@ const SectionedList = ({
       ListEmptyComponent={empty}
       refreshControl={refreshControl}
       maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />

@@ -20,7 +20,7 @@ export const runStep = async (trigger) => {
 /** Of several matches, returns the topmost, which is the one in an open sheet. */
 export const getButton = (name) => screen.getAllByRole("button", { name }).at(-1);
 
-export const pressElement = (element) => runStep(() => fireEvent.press(element));
+const pressElement = (element) => runStep(() => fireEvent.press(element));
 
 export const pressButton = (name) => pressElement(getButton(name));
 
@@ -59,7 +59,7 @@ export const signIn = async (phone, email = MAYA_EMAIL) => {
   await pressButton("Sign in with Google");
 };
 
-export const connectWorkbook = async (workbook) => {
+const connectWorkbook = async (workbook) => {
   await pressButton("Connect by link or ID");
   await typeText("Link or ID", workbook.url);
   await pressButton("Connect");

@@ -15,7 +15,6 @@ export { cacheSlice } from "./store/cacheSlice";
 export { cancelRequest, submitRequest } from "./store/requestThunks";
 export {
   selectEmployee,
-  selectEmployeesById,
   selectIsOffline,
   selectMyAccount,
   selectMyEmployee,

@@ -4,9 +4,9 @@ import { selectIsSignedIn } from "../../auth";
 import { selectActiveWorkbookId, selectWorkbookIds } from "../../workbooks";
 import fetchSnapshot from "../store/fetchSnapshot";
 import { selectProblem } from "../store/selectors";
-import { syncWorkbook } from "../store/sendOutbox";
 import subscribeToEvents from "../store/subscribeToEvents";
 import { retryStarted, selectIsConnected, selectRetries } from "../store/syncSlice";
+import { syncWorkbook } from "../store/syncWorkbook";
 import useIsForeground from "./useIsForeground";
 
 const SYNC_INTERVAL_MS = 5 * 60_000;

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import { selectActiveWorkbookId } from "../../workbooks";
-import { syncWorkbook } from "../store/sendOutbox";
+import { syncWorkbook } from "../store/syncWorkbook";
 
 /** A sync that the user asks for. `syncNow` reads afresh, and resolves with whether it worked. */
 const useManualSync = (workbookId) => {

@@ -1,6 +1,6 @@
 import { selectActiveWorkbook, selectActiveWorkbookId } from "../../workbooks";
 import { itemQueued, itemWithdrawn, selectOutboxItems } from "./outboxSlice";
-import { syncWorkbook } from "./sendOutbox";
+import { syncWorkbook } from "./syncWorkbook";
 
 const selectQueuedAppend = (state, requestId) =>
   selectOutboxItems(state).find(

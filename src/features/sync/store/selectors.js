@@ -44,7 +44,7 @@ export const selectToday = createSelector(
   getDateInTimeZone,
 );
 
-export const selectEmployeesById = createSelector(
+const selectEmployeesById = createSelector(
   [(state) => selectSnapshot(state)?.staff],
   (staff = []) => new Map(staff.map((employee) => [employee.employeeId, employee])),
 );

@@ -71,7 +71,7 @@ const sendItem =
   };
 
 /** Sends the queue of one workbook in order, stopping at the first item that has to wait. */
-export const sendOutbox = (workbookId) => async (dispatch, getState) => {
+const sendOutbox = (workbookId) => async (dispatch, getState) => {
   if (selectIsSending(getState(), workbookId)) return;
   const target = { workbookId, operation: "send" };
   dispatch(sendStarted(workbookId));

@@ -20,11 +20,7 @@ const ReportRow = ({ employee }) => {
   );
 
   return (
-    <PersonRow
-      employee={employee}
-      subtitle={t("team.balanceSummary", balance)}
-      trailing={daysLeft}
-    />
+    <PersonRow employee={employee} subtitle={t("team.balanceSummary", balance)} badge={daysLeft} />
   );
 };
 
