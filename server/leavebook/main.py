@@ -36,7 +36,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app.state.resources = Resources(settings)
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
-    app.add_middleware(GZipMiddleware, compresslevel=7)
+    app.add_middleware(GZipMiddleware, compresslevel=6)
     app.add_middleware(
         CORSMiddleware,
         allow_origins=settings.cors_origins,

@@ -10,11 +10,11 @@ from sqlalchemy import delete, exists, select, update
 from leavebook.auth.models import User, UserSession
 from leavebook.auth.schemas import Account, SignInResponse
 from leavebook.errors import UnauthenticatedError
-from leavebook.resources import Resources
+from leavebook.resources import JWT_ALGORITHM, Resources
 
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=30)
 SESSION_IDLE_LIFETIME = timedelta(days=180)
-JWT_ALGORITHM = "HS256"
+
 
 # Redis holds each session's account for this long, which keeps MySQL out of most API calls.
 ACCOUNT_CACHE_LIFETIME = timedelta(minutes=1)
@@ -57,7 +57,7 @@ def decode_session_id(
     try:
         claims = jwt.decode(
             access_token,
-            _load_signing_key(resources),
+            resources.session_key,
             algorithms=[JWT_ALGORITHM],
             options={"require": ["exp", "sid"], "verify_exp": not allow_expired},
         )
@@ -122,11 +122,7 @@ def _get_account_key(session_id: str) -> str:
 
 def _issue_access_token(resources: Resources, session_id: str) -> str:
     claims = {"sid": session_id, "exp": datetime.now(UTC) + ACCESS_TOKEN_LIFETIME}
-    return jwt.encode(claims, _load_signing_key(resources), JWT_ALGORITHM)
-
-
-def _load_signing_key(resources: Resources) -> jwt.Key:
-    return jwt.Key.load(resources.settings.session_secret.get_secret_value(), JWT_ALGORITHM)
+    return jwt.encode(claims, resources.session_key, JWT_ALGORITHM)
 
 
 def _hash_token(token: str) -> str:

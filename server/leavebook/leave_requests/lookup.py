@@ -4,8 +4,8 @@ from leavebook.domain.entities import LeaveRequest
 from leavebook.errors import PermissionDeniedError
 from leavebook.resources import Resources
 from leavebook.workbooks.access import Viewer
+from leavebook.workbooks.request_views import build_request_views
 from leavebook.workbooks.schemas import RequestView
-from leavebook.workbooks.views import build_request_views
 
 
 def find_own_request(viewer: Viewer, request_id: str) -> LeaveRequest | None:

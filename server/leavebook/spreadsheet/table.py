@@ -4,10 +4,8 @@ A column has few distinct values, so reading by column is several times faster t
 """
 
 from collections.abc import Iterable, Sequence
-from functools import lru_cache
 from inspect import signature
 from itertools import compress, islice, zip_longest
-from operator import itemgetter
 from typing import TypeVar
 
 from leavebook.errors import LayoutError, RowLimitExceededError
@@ -43,11 +41,19 @@ class Table:
         return self._columns.get(column) or [""] * len(self.row_numbers)
 
     def read_column(self, column: str, reader: Reader[Value]) -> list[Value]:
-        readings = list(map(lru_cache(maxsize=None, typed=True)(reader), self.get_column(column)))
-        codes = list(map(itemgetter(1), readings))
-        for row_number, code in compress(zip(self.row_numbers, codes, strict=True), codes):
-            self.report_cell(code, row_number, column)
-        return list(map(itemgetter(0), readings))
+        """Call `reader` once for each distinct cell, and return the value of every row."""
+        raw_cells = self.get_column(column)
+        # True equals 1 as a dict key, so booleans are read as their text.
+        if bool in set(map(type, raw_cells)):
+            raw_cells = [
+                str(cell).upper() if isinstance(cell, bool) else cell for cell in raw_cells
+            ]
+        readings = {cell: reader(cell) for cell in set(raw_cells)}
+        if codes := {cell: code for cell, (_, code) in readings.items() if code}:
+            for row_number, cell in zip(self.row_numbers, raw_cells, strict=True):
+                if cell in codes:
+                    self.report_cell(codes[cell], row_number, column)
+        return [readings[cell][0] for cell in raw_cells]
 
     def keep_rows(self, selectors: Sequence[object]) -> None:
         """Leave each row whose selector is falsy or missing out of later reads."""

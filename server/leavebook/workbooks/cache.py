@@ -75,7 +75,10 @@ class WorkbookCache:
         return seconds * 1_000_000 + microseconds
 
     def load_fresh(self) -> WorkbookVersion | None:
-        return self.load_latest() if self._redis.exists(self._fresh_hash_key) else None
+        fresh_hash = cast(bytes | None, self._redis.get(self._fresh_hash_key))
+        if fresh_hash is None:
+            return None
+        return _find_parsed_version(self._workbook_id, fresh_hash) or self.load_latest()
 
     def load_latest(self) -> WorkbookVersion | None:
         [content_hash] = self._load_fields("hash")

@@ -1,13 +1,17 @@
-from typing import Annotated
+import deflate
+from fastapi import APIRouter, Depends, Request, Response
 
-from fastapi import APIRouter, Depends, Header, Response
-
-from leavebook.auth.dependencies import CurrentAccount, limit_write_rate
+from leavebook.auth.dependencies import (
+    BearerToken,
+    CurrentAccount,
+    get_current_account,
+    limit_write_rate,
+)
 from leavebook.spreadsheet.links import extract_spreadsheet_id
 from leavebook.web.dependencies import AppResources
 from leavebook.workbooks import creation, snapshots
 from leavebook.workbooks.access import WorkbookAccess
-from leavebook.workbooks.dependencies import CurrentAccess
+from leavebook.workbooks.dependencies import WorkbookId
 from leavebook.workbooks.schemas import (
     Snapshot,
     WorkbookConnectBody,
@@ -41,21 +45,24 @@ def connect_workbook(
     responses={304: {"description": "The snapshot with the given ETag is still current"}},
 )
 def get_snapshot(
-    access: CurrentAccess,
-    if_none_match: Annotated[str, Header()] = "",
-    cache_control: Annotated[str, Header()] = "",
+    request: Request, resources: AppResources, access_token: BearerToken, workbook_id: WorkbookId
 ) -> Response:
-    """`Cache-Control: no-cache` reads the sheet afresh; otherwise values can be 30 seconds old."""
+    """Honours `If-None-Match`. Without `Cache-Control: no-cache`, values can be 30 seconds old."""
+    # On the busiest route, authenticating here saves the thread switch that a dependency costs.
+    account = get_current_account(resources, access_token)
     reply = snapshots.get_snapshot(
-        access,
+        WorkbookAccess(resources, account, workbook_id),
         # A proxy that compresses a response marks its ETag as weak.
-        known_etag=if_none_match.removeprefix("W/"),
-        bypass_cache="no-cache" in cache_control.lower(),
+        known_etag=request.headers.get("If-None-Match", "").removeprefix("W/"),
+        bypass_cache="no-cache" in request.headers.get("Cache-Control", "").lower(),
     )
-    return Response(
-        reply.body,
-        status_code=304 if reply.body is None else 200,
-        media_type="application/json",
-        # The app keeps its own copy. One in the phone's HTTP cache would outlive sign-out.
-        headers={"ETag": reply.etag, "Cache-Control": "no-store"},
-    )
+    # The app keeps its own copy. One in the phone's HTTP cache would outlive sign-out.
+    headers = {"ETag": reply.etag, "Cache-Control": "no-store"}
+    body = reply.body
+    if body is None:
+        return Response(status_code=304, headers=headers)
+    if "gzip" in request.headers.get("Accept-Encoding", ""):
+        # libdeflate takes half the time of the middleware's zlib, for a smaller result.
+        body = bytes(deflate.gzip_compress(body))
+        headers["Content-Encoding"] = "gzip"
+    return Response(body, media_type="application/json", headers=headers)

@@ -1,26 +1,19 @@
-"""What each viewer may see of a workbook. All privacy filtering happens here."""
-
-from collections.abc import Sequence
-from dataclasses import dataclass
-from datetime import date
-from weakref import WeakKeyDictionary
+"""One viewer's snapshot: the public views, plus their own and their direct reports' data."""
 
 import orjson
 
-from leavebook.domain.entities import Employee, LeaveRequest, RequestStatus, Role
+from leavebook.domain.entities import Role
 from leavebook.domain.work_week import format_work_week
-from leavebook.notifications.history import RequestHistory, load_histories
 from leavebook.resources import Resources
 from leavebook.spreadsheet.diagnostics import Diagnostic
 from leavebook.spreadsheet.links import format_cell_reference
 from leavebook.spreadsheet.workbook import Workbook
 from leavebook.workbooks.access import Viewer
+from leavebook.workbooks.public_views import get_public_views, serialize_employee
+from leavebook.workbooks.request_views import build_request_views
 from leavebook.workbooks.schemas import (
-    AbsenceView,
     DiagnosticView,
-    EmployeeView,
     HolidayView,
-    RequestView,
     SettingsView,
     Snapshot,
     WorkbookView,
@@ -29,26 +22,14 @@ from leavebook.workbooks.schemas import (
 MAX_DIAGNOSTIC_COUNT = 200
 
 
-@dataclass(frozen=True)
-class PublicViews:
-    """The JSON of the bulk of a snapshot, which is the same for every viewer on one day."""
-
-    today: date
-    staff_by_id: dict[str, orjson.Fragment]
-    absences: orjson.Fragment
-
-
-_public_views_by_workbook: WeakKeyDictionary[Workbook, PublicViews] = WeakKeyDictionary()
-
-
 def serialize_snapshot(resources: Resources, viewer: Viewer) -> bytes:
     workbook = viewer.workbook
     organization = workbook.organization
     visible_staff = [viewer.employee, *organization.get_direct_reports(viewer.employee)]
     visible_ids = {employee.employee_id for employee in visible_staff}
-    public_views = _get_public_views(workbook)
+    public_views = get_public_views(workbook)
     staff_views = public_views.staff_by_id | {
-        employee.employee_id: _serialize_employee(employee, has_allowance=True)
+        employee.employee_id: serialize_employee(employee, has_allowance=True)
         for employee in visible_staff
     }
     diagnostics = [
@@ -93,90 +74,11 @@ def build_workbook_view(viewer: Viewer) -> WorkbookView:
     )
 
 
-def build_request_views(
-    resources: Resources, workbook: Workbook, employees: Sequence[Employee]
-) -> list[RequestView]:
-    """Return every request of `employees` in full."""
-    requests = workbook.organization.list_requests(employees)
-    with resources.engine.connect() as connection:
-        histories = load_histories(connection, workbook.metadata.id, requests)
-    return [
-        _build_request_view(workbook, request, histories[request.row_number])
-        for request in requests
-    ]
-
-
 def _get_role(viewer: Viewer) -> Role:
     if viewer.is_owner:
         return Role.OWNER
     has_reports = viewer.workbook.organization.get_direct_reports(viewer.employee)
     return Role.APPROVER if has_reports else Role.EMPLOYEE
-
-
-def _get_public_views(workbook: Workbook) -> PublicViews:
-    today = workbook.get_today()
-    views = _public_views_by_workbook.get(workbook)
-    if views is None or views.today != today:
-        staff_by_id = {
-            employee.employee_id: _serialize_employee(employee, has_allowance=False)
-            for employee in workbook.organization.active_staff
-        }
-        views = PublicViews(today, staff_by_id, _serialize_absences(workbook, today))
-        _public_views_by_workbook[workbook] = views
-    return views
-
-
-def _serialize_employee(employee: Employee, *, has_allowance: bool) -> orjson.Fragment:
-    view = EmployeeView(
-        employee_id=employee.employee_id,
-        full_name=employee.full_name,
-        email=employee.email,
-        mobile=employee.mobile,
-        position=employee.position,
-        department=employee.department,
-        approver_id=employee.approver_id,
-        annual_allowance=employee.annual_allowance if has_allowance else None,
-        carry_over=employee.carry_over if has_allowance else None,
-        active=employee.active,
-        work_week=format_work_week(employee.work_week) if employee.work_week else None,
-    )
-    return orjson.Fragment(view.model_dump_json())
-
-
-def _build_request_view(
-    workbook: Workbook, request: LeaveRequest, history: RequestHistory
-) -> RequestView:
-    return RequestView(
-        request_id=request.request_id,
-        employee_id=request.employee_id,
-        start_date=request.start_date,
-        end_date=request.end_date,
-        days=request.days,
-        type=request.type,
-        note=request.note,
-        status=request.status,
-        created_at=request.created_at and request.created_at.replace(tzinfo=workbook.time_zone),
-        decided_at=request.decided_at or history.decision_seen_on,
-        approver_note=request.approver_note,
-        source=request.source,
-        row_number=request.row_number,
-        status_cell_url=workbook.get_status_cell_url(request),
-        approver_notified_at=history.approver_notified_at,
-        has_notice_failed=history.has_notice_failed,
-    )
-
-
-def _serialize_absences(workbook: Workbook, today: date) -> orjson.Fragment:
-    absences = sorted(
-        (request.start_date, request.end_date, request.employee_id)
-        for request in workbook.organization.list_requests()
-        if request.end_date >= today and request.status is RequestStatus.APPROVED
-    )
-    views = [
-        AbsenceView(employeeId=employee_id, startDate=start_date, endDate=end_date)
-        for start_date, end_date, employee_id in absences
-    ]
-    return orjson.Fragment(orjson.dumps(views))
 
 
 def _build_diagnostic_view(workbook: Workbook, diagnostic: Diagnostic) -> DiagnosticView:
