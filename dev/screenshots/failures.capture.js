@@ -3,48 +3,48 @@ const { test } = require("./fixtures");
 
 const EMAIL = "amara@fernhill.example";
 
-test("first load", async ({ phone, page, context, capture, fernhill }) => {
+test("first load", async ({ phone, page, context, captureScreen, fernhill }) => {
   const { t } = phone;
   await page.route("**/snapshot", () => {});
   await phone.signIn(EMAIL);
   await phone.submitWorkbookForm("connect", fernhill.id);
-  await capture("leave-loading", t("leave.title"));
+  await captureScreen("leave-loading", t("leave.title"));
   await phone.openTab(t("absences.title"));
-  await capture("absences-loading");
+  await captureScreen("absences-loading");
   await context.setOffline(true);
-  await capture("absences-offline-no-cache");
+  await captureScreen("absences-offline-no-cache");
 });
 
-test("workbook problems", async ({ phone, page, capture, fernhill }) => {
+test("workbook problems", async ({ phone, page, captureScreen, fernhill }) => {
   const { t } = phone;
   await fernhill.setRole(EMAIL, "reader");
   await fernhill.setCell("Requests", 11, "status", "Aproved");
   await phone.openWorkbook(EMAIL, fernhill);
   await phone.fillRequest(NEXT_WEEK);
   await phone.tapButton("Maya Lindqvist");
-  await capture("leave-view-only", t("errors.workbook_read_only.title"));
+  await captureScreen("leave-view-only", t("errors.workbook_read_only.title"));
   await phone.tapButton(t("sheetCheck.bannerBody"));
-  await capture("sheet-check");
+  await captureScreen("sheet-check");
 
   await fernhill.setCell("Requests", 1, "status", "State");
   await page.reload();
-  await capture("leave-layout", t("errors.layout.title"));
+  await captureScreen("leave-layout", t("errors.layout.title"));
 
   await fernhill.setRole(EMAIL, "none");
   await page.reload();
-  await capture("leave-unavailable", t("errors.workbook_unavailable.title"));
+  await captureScreen("leave-unavailable", t("errors.workbook_unavailable.title"));
   await phone.tapButton(t("settings.title"));
   await phone.tapButton(t("settings.addOrRemove"));
-  await capture("workbooks-unavailable");
+  await captureScreen("workbooks-unavailable");
   await phone.tapButton(t("workbooks.remove"));
-  await capture("workbooks-remove");
+  await captureScreen("workbooks-remove");
 
   await fernhill.setRole(EMAIL, "writer");
   await fernhill.writeRecords("Staff", Array(5001).fill({ employeeId: "x" }));
   await page.reload();
-  await capture("leave-row-limit", t("errors.row_limit_exceeded.title"));
+  await captureScreen("leave-row-limit", t("errors.row_limit_exceeded.title"));
 
   await page.evaluate(() => localStorage.removeItem("leavebook.session"));
   await page.reload();
-  await capture("sign-in-expired", t("signIn.expiredTitle"));
+  await captureScreen("sign-in-expired", t("signIn.expiredTitle"));
 });

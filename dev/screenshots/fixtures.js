@@ -14,7 +14,7 @@ const test = e2eTest.extend({
   locale: LANGUAGE,
 
   /** Waits for `expectedText`, then saves the screen in both themes and at both sizes. */
-  async capture({ phone, page, context }, provide) {
+  async captureScreen({ phone, page, context }, provide) {
     const session = await context.newCDPSession(page);
     await provide(async (name, expectedText) => {
       if (expectedText) await phone.findText(expectedText).waitFor();

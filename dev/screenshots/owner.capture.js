@@ -8,7 +8,7 @@ Jörg Weiß,jorg@fernhill.example,Designer,Mya
 Ben Carter,ben@fernhill.example,Senior illustrator,
 Kit Lane,kit at fernhill,Intern,`;
 
-test("set-up tools", async ({ phone, page, capture, fernhill }) => {
+test("set-up tools", async ({ phone, page, captureScreen, fernhill }) => {
   const { t } = phone;
   await fernhill.setCell("Requests", 11, "status", "Aproved");
   await fernhill.setCell("Requests", 14, "endDate", addToToday(-30));
@@ -17,44 +17,47 @@ test("set-up tools", async ({ phone, page, capture, fernhill }) => {
   await page.reload();
   await phone.tapButton(t("settings.title"));
   await phone.tapButton(t("manage.title"));
-  await capture("manage");
+  await captureScreen("manage");
 
   await phone.tapButton(t("holidays.title"));
-  await capture("manage-holidays", t("holidays.introTitle"));
+  await captureScreen("manage-holidays", t("holidays.introTitle"));
   await phone.chooseOption(t("holidays.country"), "Argentina", { isSearchable: true });
   await page.getByRole("checkbox").nth(1).click();
-  await capture("manage-holidays-preview");
+  await captureScreen("manage-holidays-preview");
   await phone.goBack();
 
   await phone.tapButton(t("import.title"));
-  await capture("manage-import");
+  await captureScreen("manage-import");
   await phone.chooseFile({ name: "names.csv", mimeType: "text/csv", buffer: Buffer.from("Name") });
-  await capture("manage-import-error", t("errors.invalid_file.title"));
+  await captureScreen("manage-import-error", t("errors.invalid_file.title"));
   await phone.chooseFile({
     name: "staff.csv",
     mimeType: "text/csv",
     buffer: Buffer.from(STAFF_CSV),
   });
-  await capture("manage-import-preview", t("import.allowance"));
+  await captureScreen("manage-import-preview", t("import.allowance"));
   await phone.tapButton(t("import.confirm", { count: 3 }));
 
   await phone.tapButton(t("invite.title"));
   const inviteLabel = t("invite.confirm", { count: 2 });
-  await capture("manage-invite", inviteLabel);
+  await captureScreen("manage-invite", inviteLabel);
   await phone.tapButton(inviteLabel);
-  await capture("manage-invite-confirm");
+  await captureScreen("manage-invite-confirm");
   await stack.google.post("/dev/faults", { operation: "share", mode: "error" });
   await stack.google.post("/dev/faults", { operation: "share", mode: "delay", delaySeconds: 7 });
   await phone.confirmSheet(inviteLabel);
-  await capture("manage-invite-progress", t("invite.running", { doneCount: 1, totalCount: 2 }));
+  await captureScreen(
+    "manage-invite-progress",
+    t("invite.running", { doneCount: 1, totalCount: 2 }),
+  );
   await page.getByRole("progressbar").first().waitFor({ state: "hidden" });
-  await capture("manage-invite-failed");
+  await captureScreen("manage-invite-failed");
 });
 
 test("sharing without Drive access", async ({
   phone,
   context,
-  capture,
+  captureScreen,
   createCompany,
   getEmail,
 }) => {
@@ -65,18 +68,18 @@ test("sharing without Drive access", async ({
   await phone.tapButton(t("settings.title"));
   await phone.tapButton(t("manage.title"));
   await phone.tapButton(t("invite.title"));
-  await capture("manage-invite-manual", t("invite.manualTitle"));
+  await captureScreen("manage-invite-manual", t("invite.manualTitle"));
   await phone.goBack();
   await context.setOffline(true);
-  await capture("manage-offline", t("sync.offline"));
+  await captureScreen("manage-offline", t("sync.offline"));
 });
 
-test("new leave year", async ({ phone, capture, fernhill }) => {
+test("new leave year", async ({ phone, captureScreen, fernhill }) => {
   const { t } = phone;
   await fernhill.setCell("Settings", 2, "yearStart", addToToday(-370));
   await fernhill.setCell("Requests", 8, "status", "Pending");
   await phone.openWorkbook(EMAIL, fernhill);
-  await capture("leave-new-year");
+  await captureScreen("leave-new-year");
   await phone.tapButton(t("newYear.title"));
-  await capture("manage-new-year", t("newYear.balances"));
+  await captureScreen("manage-new-year", t("newYear.balances"));
 });

@@ -35,14 +35,16 @@ def _append_row(
     request_id = str(body.request_id)
     edit = _build_validated_edit(viewer, body)
     own_requests = viewer.workbook.organization.get_requests(viewer.employee)
-    attempts.claim(request_id, ids_in_sheet={request.request_id for request in own_requests})
+    attempts.claim_request(
+        request_id, ids_in_sheet={request.request_id for request in own_requests}
+    )
     try:
         access.client.apply_edits([edit])
     except UnconfirmedCallError:
         # The row may still appear, so the claim stays until it does or its window ends.
         raise
     except Exception:
-        attempts.release(request_id)
+        attempts.release_claim(request_id)
         raise
 
     viewer = access.open_verified(bypass_cache=True)

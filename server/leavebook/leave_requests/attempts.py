@@ -27,7 +27,7 @@ class AppendAttempts:
             query = select(AppendAttempt.request_id).filter_by(**self._scope, is_done=True)
             self._ids_done_before_read = set(session.scalars(query))
 
-    def claim(self, request_id: str, *, ids_in_sheet: Collection[str]) -> None:
+    def claim_request(self, request_id: str, *, ids_in_sheet: Collection[str]) -> None:
         """Claim `request_id`, unless the read that validated it can have missed another append."""
         if request_id in self._ids_done_before_read:
             raise RequestNotFoundError(
@@ -52,7 +52,7 @@ class AppendAttempts:
                     retry_after_seconds=RETRY_AFTER_SECONDS,
                 )
 
-    def release(self, request_id: str) -> None:
+    def release_claim(self, request_id: str) -> None:
         with self._database.begin() as session:
             session.execute(delete(AppendAttempt).filter_by(**self._scope, request_id=request_id))
 

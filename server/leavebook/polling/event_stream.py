@@ -25,7 +25,7 @@ class EventStream:
         self._workbook_id = workbook_id
         self._socket_id = secrets.token_hex(8)
 
-    async def run(self) -> None:
+    async def serve_events(self) -> None:
         """Authenticate, then forward events. It ends by raising the reason."""
         message = await asyncio.wait_for(self._websocket.receive(), AUTHENTICATION_TIMEOUT_SECONDS)
         session_id = decode_session_id(self._resources, message.get("text") or "")

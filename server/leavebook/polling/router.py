@@ -22,7 +22,7 @@ async def stream_events(
     await websocket.accept()
     close_code = status.WS_1013_TRY_AGAIN_LATER
     try:
-        await EventStream(resources, websocket, workbook_id).run()
+        await EventStream(resources, websocket, workbook_id).serve_events()
     except* LeavebookError as group:
         refusal = group.exceptions[0]
         if isinstance(refusal, LeavebookError):

@@ -95,7 +95,7 @@ class WorkbookCache:
         [metadata] = self._load_fields("metadata")
         return metadata_adapter.validate_json(metadata) if metadata else None
 
-    def store(self, content: Content, *, read_started_at: int) -> bytes:
+    def store_content(self, content: Content, *, read_started_at: int) -> bytes:
         """Store `content`, unless a read that started later is stored. Return its hash."""
         payload = orjson.dumps(content)
         content_hash = hashlib.sha256(payload).hexdigest().encode()

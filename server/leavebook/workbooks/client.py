@@ -99,7 +99,7 @@ class WorkbookClient:
         content = Content(metadata, dict(zip(metadata.tabs, values, strict=False)))
 
         previous = self._load_version_seen_by_subscribers()
-        content_hash = self._cache.store(content, read_started_at=read_started_at)
+        content_hash = self._cache.store_content(content, read_started_at=read_started_at)
         current = parse_content(content_hash, content)
         if previous and previous.content_hash != content_hash:
             employee_ids = list_affected_employee_ids(
