@@ -1,3 +1,6 @@
+// A zone with clock changes, so that date code which depends on the zone fails.
+process.env.TZ = "Europe/Paris";
+
 const TRANSFORMED_PACKAGES = [
   "react-native",
   "@react-native",

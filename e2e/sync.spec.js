@@ -76,3 +76,41 @@ test("a new request reaches the approver's Team tab", async ({
 
   await expect(phone.findButton("Open in spreadsheet · row 2")).toBeVisible();
 });
+
+test("a synced row that is still queued counts once", async ({ phone, page, openAsMaya }) => {
+  await openAsMaya();
+  await page.route("**/requests", async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
+  await phone.fillRequest(NEXT_WEEK);
+
+  await phone.tapButton("Send to Priya Nair");
+
+  await expect(phone.findButton("5 days Pending")).toBeVisible();
+  await expect(page.getByRole("button", { name: "Annual · 5 days" })).toHaveCount(1);
+  await expect(page.getByLabel("Pending: 5")).toBeVisible();
+  await page.unrouteAll({ behavior: "ignoreErrors" });
+});
+
+test("the next account sends nothing of the previous", async ({
+  phone,
+  page,
+  context,
+  openAsMaya,
+  getEmail,
+}) => {
+  const spreadsheet = await openAsMaya();
+  await context.setOffline(true);
+  await phone.fillRequest(NEXT_WEEK);
+  await phone.tapButton("Send to Priya Nair");
+  await phone.tapButton("Settings");
+  await phone.tapButton("Sign out");
+  await phone.confirmSheet("Sign out");
+  await context.setOffline(false);
+
+  await phone.openWorkbook(getEmail("priya"), spreadsheet);
+
+  await expect(page.getByLabel("Pending: 0")).toBeVisible();
+  expect(await spreadsheet.readRecords("Requests")).toEqual([]);
+});

@@ -91,3 +91,12 @@ it("asks for the notification permission after a request", async () => {
 
   expect(phone.services.notifications.requestPermission).toHaveBeenCalledTimes(1);
 });
+
+it("counts one day over the weekend of a clock change", async () => {
+  const { phone, workbook } = createScenario();
+  await openWorkbook(phone, workbook);
+
+  await fillRequest({ startDate: "2027-03-27", endDate: "2027-03-29" });
+
+  expect(screen.getByLabelText("1 working day")).toBeOnTheScreen();
+});
