@@ -21,7 +21,7 @@ module.exports = defineConfig({
     launchOptions: { executablePath: process.env.CHROMIUM_PATH || findChromium() },
   },
   projects: [
-    { name: "e2e", testDir: "e2e", timeout: 90_000 },
+    { name: "e2e", testDir: "e2e", timeout: 90_000, use: { reducedMotion: "reduce" } },
     {
       name: "screenshots",
       testDir: "dev/screenshots",
