@@ -2,6 +2,7 @@ from http import HTTPStatus
 from typing import Any
 
 import httpx
+import orjson
 from googleapiclient.errors import HttpError
 from googleapiclient.http import HttpRequest
 
@@ -29,7 +30,7 @@ class DriveClient:
             supportsAllDrives=True,
         )
         while request is not None:
-            page = self._execute(credentials, request)
+            page = self._fetch_resource(credentials, request)
             for permission in page.get("permissions", []):
                 if "emailAddress" in permission and permission["role"] not in READ_ONLY_ROLES:
                     emails.add(permission["emailAddress"].lower())
@@ -44,13 +45,14 @@ class DriveClient:
             emailMessage=message,
             supportsAllDrives=True,
         )
-        self._execute(credentials, request)
+        self._fetch_resource(credentials, request)
 
-    def _execute(self, credentials: Credentials, request: HttpRequest) -> dict[str, Any]:
+    def _fetch_resource(self, credentials: Credentials, request: HttpRequest) -> dict[str, Any]:
         try:
-            return dict(request.execute(http=AuthorizedTransport(self._http_client, credentials)))
+            reply = request.execute(http=AuthorizedTransport(self._http_client, credentials))
         except HttpError as error:
             message = f"Google Drive replied {error.status_code}: {error.reason}"
             if error.status_code in REFUSAL_STATUSES:
                 raise PermissionDeniedError(message) from error
             raise ProviderUnavailableError(message) from error
+        return dict(orjson.loads(reply))

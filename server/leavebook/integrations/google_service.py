@@ -4,18 +4,14 @@ import httpx
 import orjson
 from googleapiclient.discovery import build_from_document
 from googleapiclient.discovery_cache import get_static_doc
-from googleapiclient.model import JsonModel
-
-
-class OrjsonModel(JsonModel):  # type: ignore[misc]
-    """Decodes the reply for a large sheet in a third of the time."""
-
-    def deserialize(self, content: bytes) -> Any:
-        return orjson.loads(content)
+from googleapiclient.model import RawModel
 
 
 def build_service(api_name: str, version: str, api_url: str, http_client: httpx.Client) -> Any:
-    """Build Google's client from its bundled discovery document. Calls bring their own token."""
+    """Build Google's client from its bundled discovery document.
+
+    Each call brings its own token, and returns the JSON of the reply undecoded.
+    """
     document = orjson.loads(get_static_doc(api_name, version))
     # The client uses the schemas only for its docstrings, which take 80 MB in every process.
     document["schemas"] = {
@@ -23,7 +19,7 @@ def build_service(api_name: str, version: str, api_url: str, http_client: httpx.
         for name, schema in document["schemas"].items()
     }
     return build_from_document(
-        document, http=http_client, model=OrjsonModel(), client_options={"api_endpoint": api_url}
+        document, http=http_client, model=RawModel(), client_options={"api_endpoint": api_url}
     )
 
 

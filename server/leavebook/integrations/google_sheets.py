@@ -3,6 +3,7 @@ from http import HTTPStatus
 from typing import Any
 
 import httpx
+import orjson
 from googleapiclient.errors import HttpError
 from googleapiclient.http import HttpRequest
 
@@ -39,26 +40,24 @@ class SheetsClient:
 
     def create_spreadsheet(self, credentials: Credentials, spreadsheet: dict[str, Any]) -> str:
         request = self._spreadsheets.create(body=spreadsheet, fields="spreadsheetId")
-        return str(self._execute(credentials, request)["spreadsheetId"])
+        return str(self._fetch_resource(credentials, request)["spreadsheetId"])
 
     def get_spreadsheet(
         self, credentials: Credentials, spreadsheet_id: str, *, fields: str
     ) -> dict[str, Any]:
         request = self._spreadsheets.get(spreadsheetId=spreadsheet_id, fields=fields)
-        return self._execute(credentials, request)
+        return self._fetch_resource(credentials, request)
 
-    def get_values(
-        self, credentials: Credentials, spreadsheet_id: str, ranges: list[str]
-    ) -> list[list[list[Any]]]:
-        """Return the unformatted rows of each of `ranges`, in the same order."""
+    def get_values(self, credentials: Credentials, spreadsheet_id: str, ranges: list[str]) -> bytes:
+        """Return the unformatted values of `ranges` as JSON, for `decode_values`."""
         request = self._values.batchGet(
             spreadsheetId=spreadsheet_id,
             ranges=ranges,
             valueRenderOption="UNFORMATTED_VALUE",
             dateTimeRenderOption="SERIAL_NUMBER",
+            prettyPrint=False,
         )
-        value_ranges = self._execute(credentials, request).get("valueRanges", [])
-        return [value_range.get("values", []) for value_range in value_ranges]
+        return self._send_request(credentials, request)
 
     def update_spreadsheet(
         self,
@@ -79,13 +78,22 @@ class SheetsClient:
         request = self._spreadsheets.batchUpdate(
             spreadsheetId=spreadsheet_id, body=body, fields=UPDATE_RESPONSE_FIELDS
         )
-        return self._execute(credentials, request)
+        return self._fetch_resource(credentials, request)
 
-    def _execute(self, credentials: Credentials, request: HttpRequest) -> dict[str, Any]:
+    def _fetch_resource(self, credentials: Credentials, request: HttpRequest) -> dict[str, Any]:
+        return dict(orjson.loads(self._send_request(credentials, request)))
+
+    def _send_request(self, credentials: Credentials, request: HttpRequest) -> bytes:
         try:
-            return dict(request.execute(http=AuthorizedTransport(self._http_client, credentials)))
+            return bytes(request.execute(http=AuthorizedTransport(self._http_client, credentials)))
         except HttpError as error:
             raise _translate_error(error) from error
+
+
+def decode_values(values_json: bytes) -> list[list[list[Any]]]:
+    """Return the rows of each range in a `get_values` reply, in the order requested."""
+    value_ranges = orjson.loads(values_json).get("valueRanges", [])
+    return [value_range.get("values", []) for value_range in value_ranges]
 
 
 def _translate_error(error: HttpError) -> LeavebookError:

@@ -6,13 +6,12 @@ from datetime import timedelta
 from threading import Lock
 from typing import cast
 
-import orjson
 from cachetools import TTLCache
 from pydantic import TypeAdapter
 from redis import Redis
 from redis.client import Pipeline
 
-from leavebook.spreadsheet.cells import Rows
+from leavebook.integrations.google_sheets import decode_values
 from leavebook.spreadsheet.metadata import SpreadsheetMetadata
 from leavebook.spreadsheet.parser import parse_workbook
 from leavebook.spreadsheet.workbook import Workbook
@@ -27,10 +26,10 @@ metadata_adapter = TypeAdapter(SpreadsheetMetadata)
 
 @dataclass(frozen=True)
 class Content:
-    """One read of a spreadsheet, before parsing."""
+    """One read of a spreadsheet. Most reads find no change, and are hashed but never decoded."""
 
     metadata: SpreadsheetMetadata
-    rows_by_tab: dict[str, Rows]
+    values_json: bytes
 
 
 @dataclass(frozen=True)
@@ -49,14 +48,15 @@ _parsed_versions_lock = Lock()
 
 
 def get_fresh_hash_key(workbook_id: str) -> str:
-    return f"workbook:{workbook_id}:fresh_hash"
+    return f"workbook:{workbook_id}:fresh_values_hash"
 
 
 def parse_content(content_hash: bytes, content: Content) -> WorkbookVersion:
     """Parse `content`, unless this process has already parsed the same values."""
     if version := _find_parsed_version(content.metadata.id, content_hash):
         return version
-    version = WorkbookVersion(content_hash, parse_workbook(content.metadata, content.rows_by_tab))
+    rows_by_tab = dict(zip(content.metadata.tabs, decode_values(content.values_json), strict=False))
+    version = WorkbookVersion(content_hash, parse_workbook(content.metadata, rows_by_tab))
     with _parsed_versions_lock:
         _parsed_versions[content.metadata.id] = version
     return version
@@ -66,7 +66,7 @@ class WorkbookCache:
     def __init__(self, redis: Redis, workbook_id: str) -> None:
         self._redis = redis
         self._workbook_id = workbook_id
-        self._content_key = f"workbook:{workbook_id}:content"
+        self._content_key = f"workbook:{workbook_id}:values"
         self._fresh_hash_key = get_fresh_hash_key(workbook_id)
 
     def get_timestamp(self) -> int:
@@ -84,21 +84,20 @@ class WorkbookCache:
         [content_hash] = self._load_fields("hash")
         if version := _find_parsed_version(self._workbook_id, content_hash):
             return version
-        content_hash, payload = self._load_fields("hash", "payload")
-        if content_hash is None or payload is None:
+        content_hash, metadata_json, values_json = self._load_fields("hash", "metadata", "values")
+        if content_hash is None or metadata_json is None or values_json is None:
             return None
-        fields = orjson.loads(payload)
-        metadata = metadata_adapter.validate_python(fields["metadata"])
-        return parse_content(content_hash, Content(metadata, fields["rows_by_tab"]))
+        metadata = metadata_adapter.validate_json(metadata_json)
+        return parse_content(content_hash, Content(metadata, values_json))
 
     def load_metadata(self) -> SpreadsheetMetadata | None:
-        [metadata] = self._load_fields("metadata")
-        return metadata_adapter.validate_json(metadata) if metadata else None
+        [metadata_json] = self._load_fields("metadata")
+        return metadata_adapter.validate_json(metadata_json) if metadata_json else None
 
     def store_content(self, content: Content, *, read_started_at: int) -> bytes:
         """Store `content`, unless a read that started later is stored. Return its hash."""
-        payload = orjson.dumps(content)
-        content_hash = hashlib.sha256(payload).hexdigest().encode()
+        metadata_json = metadata_adapter.dump_json(content.metadata)
+        content_hash = hashlib.sha256(metadata_json + content.values_json).hexdigest().encode()
 
         def store_if_newest(pipeline: Pipeline) -> None:
             [stored_timestamp] = self._load_fields("read_started_at")
@@ -110,8 +109,8 @@ class WorkbookCache:
                 mapping={
                     "read_started_at": read_started_at,
                     "hash": content_hash,
-                    "metadata": orjson.dumps(content.metadata),
-                    "payload": payload,
+                    "metadata": metadata_json,
+                    "values": content.values_json,
                 },
             )
             pipeline.expire(self._content_key, RETENTION_DURATION)

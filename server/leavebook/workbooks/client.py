@@ -95,8 +95,8 @@ class WorkbookClient:
     def _read_values(self, metadata: SpreadsheetMetadata) -> WorkbookVersion:
         read_started_at = self._cache.get_timestamp()
         ranges = [quote_tab_title(tab.title) for tab in metadata.tabs.values()]
-        values = self._resources.sheets.get_values(self.credentials, self.workbook_id, ranges)
-        content = Content(metadata, dict(zip(metadata.tabs, values, strict=False)))
+        values_json = self._resources.sheets.get_values(self.credentials, self.workbook_id, ranges)
+        content = Content(metadata, values_json)
 
         previous = self._load_version_seen_by_subscribers()
         content_hash = self._cache.store_content(content, read_started_at=read_started_at)
