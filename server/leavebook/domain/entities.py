@@ -1,5 +1,5 @@
 from dataclasses import dataclass
-from datetime import date, datetime
+from datetime import date
 from enum import StrEnum
 
 from leavebook.domain.work_week import WorkWeek
@@ -66,16 +66,16 @@ class LeaveRequest:
     status: RequestStatus
     # The status cell exactly as it was typed.
     status_text: str
-    # Naive, in the spreadsheet's time zone.
-    created_at: datetime | None
-    decided_at: date | None
     approver_note: str
-    stored_source: str
+    # A snapshot shows few rows in full, so these cells are parsed on use.
+    created_at_cell: str | float
+    decided_at_cell: str | float
+    source_cell: str | float
     row_number: int
 
     @property
     def source(self) -> RequestSource:
-        is_from_app = self.stored_id and self.stored_source == RequestSource.APP
+        is_from_app = self.stored_id and str(self.source_cell).strip().lower() == RequestSource.APP
         return RequestSource.APP if is_from_app else RequestSource.SHEET
 
     @property

@@ -20,4 +20,4 @@ def build_own_request_view(
     resources: Resources, viewer: Viewer, request: LeaveRequest
 ) -> RequestView:
     views = build_request_views(resources, viewer.workbook, [viewer.employee])
-    return next(view for view in views if view.row_number == request.row_number)
+    return next(view for view in views if view["rowNumber"] == request.row_number)

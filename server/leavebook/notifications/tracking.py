@@ -12,6 +12,7 @@ from leavebook.notifications.delivery import FIRST_RETRY_DELAY, MailId
 from leavebook.notifications.models import Mail, MailKind, TrackedRequest
 from leavebook.notifications.rendering import has_recipient
 from leavebook.notifications.request_keys import get_employee_key, get_fingerprint, index_requests
+from leavebook.spreadsheet.cells import parse_datetime
 from leavebook.spreadsheet.workbook import Workbook
 
 REMINDER_WORKING_DAYS = 3
@@ -115,7 +116,8 @@ class RequestTracker:
             record.needs_reminder = False
 
     def _is_overdue(self, record: TrackedRequest, request: LeaveRequest) -> bool:
-        requested_on = request.created_at.date() if request.created_at else record.first_seen_on
+        created_at = parse_datetime(request.created_at_cell)
+        requested_on = created_at.date() if created_at else record.first_seen_on
         calendar = self._organization.default_calendar
         return calendar.count_working_days_after(requested_on, self._today) >= REMINDER_WORKING_DAYS
 

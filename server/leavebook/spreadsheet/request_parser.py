@@ -2,12 +2,7 @@ from collections.abc import Iterable, Iterator
 from functools import cache
 from operator import attrgetter
 
-from leavebook.domain.entities import (
-    ACTIVE_STATUSES,
-    LeaveRequest,
-    LeaveType,
-    RequestStatus,
-)
+from leavebook.domain.entities import ACTIVE_STATUSES, LeaveRequest, LeaveType, RequestStatus
 from leavebook.domain.organization import Organization
 from leavebook.domain.work_calendar import WorkCalendar
 from leavebook.spreadsheet import cells, readers
@@ -75,10 +70,10 @@ def _read_requests(table: Table, requester_ids: Iterable[str]) -> list[LeaveRequ
         note=map(parse_text, table.get_column("note")),
         status=table.read_column("status", readers.read_status),
         status_text=map(str, table.get_column("status")),
-        created_at=map(cells.parse_datetime, table.get_column("createdAt")),
-        decided_at=map(cells.parse_date, table.get_column("decidedAt")),
         approver_note=map(parse_text, table.get_column("approverNote")),
-        stored_source=map(normalize_key, table.get_column("source")),
+        created_at_cell=table.get_column("createdAt"),
+        decided_at_cell=table.get_column("decidedAt"),
+        source_cell=table.get_column("source"),
         row_number=table.row_numbers,
     )
 
@@ -109,21 +104,19 @@ def _complete_periods(
 
 def _resolve_duplicate_ids(table: Table, requests: Iterable[LeaveRequest]) -> list[LeaveRequest]:
     """Merge copies of one request. A row copied and then edited loses the ID that it inherited."""
-    unique_requests: list[LeaveRequest] = []
-    indexes_by_id: dict[str | None, int] = {}
+    # By stored ID, or by row number for a row without one.
+    unique_requests: dict[str | int, LeaveRequest] = {}
     for request in requests:
-        index = indexes_by_id.get(request.stored_id)
-        if request.stored_id is None or index is None:
-            indexes_by_id[request.stored_id] = len(unique_requests)
-            unique_requests.append(request)
-        elif get_employee_and_dates(request) == get_employee_and_dates(unique_requests[index]):
+        key = request.stored_id or request.row_number
+        original = unique_requests.setdefault(key, request)
+        if original is request:
+            continue
+        if get_employee_and_dates(request) == get_employee_and_dates(original):
             table.report_cell("duplicate_request", request.row_number, "requestId")
-            unique_requests[index] = min(
-                unique_requests[index],
-                request,
-                key=lambda copy: STATUS_PRECEDENCE.index(copy.status),
+            unique_requests[key] = min(
+                original, request, key=lambda copy: STATUS_PRECEDENCE.index(copy.status)
             )
         else:
             request.stored_id = None
-            unique_requests.append(request)
-    return unique_requests
+            unique_requests[request.row_number] = request
+    return list(unique_requests.values())

@@ -3,7 +3,7 @@
 A column has few distinct values, so reading by column is several times faster than by row.
 """
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Collection, Iterable, Sequence
 from inspect import signature
 from itertools import compress, islice, zip_longest
 from typing import TypeVar
@@ -53,7 +53,8 @@ class Table:
             for row_number, cell in zip(self.row_numbers, raw_cells, strict=True):
                 if cell in codes:
                     self.report_cell(codes[cell], row_number, column)
-        return [readings[cell][0] for cell in raw_cells]
+        values = {cell: value for cell, (value, _) in readings.items()}
+        return [values[cell] for cell in raw_cells]
 
     def keep_rows(self, selectors: Sequence[object]) -> None:
         """Leave each row whose selector is falsy or missing out of later reads."""
@@ -93,7 +94,7 @@ class Table:
 
     def _drop_blank_rows(self) -> None:
         indexes = range(len(self.row_numbers))
-        blank_indexes = set(indexes)
+        blank_indexes: Collection[int] = indexes
         for values in self._columns.values():
             # An unticked checkbox reads as False, also in a row that nobody has filled in.
             blank_indexes = {
@@ -101,7 +102,8 @@ class Table:
                 for index in blank_indexes
                 if values[index] is False or cells.is_blank(values[index])
             }
-        self.keep_rows([index not in blank_indexes for index in indexes])
+        if blank_indexes:
+            self.keep_rows([index not in blank_indexes for index in indexes])
 
 
 def build_entities(entity_class: type[Entity], **columns: Iterable[object]) -> list[Entity]:

@@ -3,10 +3,9 @@ from collections.abc import Sequence
 from leavebook.domain.entities import Employee, LeaveRequest
 from leavebook.notifications.history import RequestHistory, load_histories
 from leavebook.resources import Resources
+from leavebook.spreadsheet.cells import parse_date, parse_datetime
 from leavebook.spreadsheet.workbook import Workbook
-from leavebook.workbooks.schemas import (
-    RequestView,
-)
+from leavebook.workbooks.schemas import RequestView
 
 
 def build_request_views(
@@ -25,21 +24,22 @@ def build_request_views(
 def _build_request_view(
     workbook: Workbook, request: LeaveRequest, history: RequestHistory
 ) -> RequestView:
-    return RequestView(
-        request_id=request.request_id,
-        employee_id=request.employee_id,
-        start_date=request.start_date,
-        end_date=request.end_date,
-        days=request.days,
-        type=request.type,
-        note=request.note,
-        status=request.status,
-        created_at=request.created_at and request.created_at.replace(tzinfo=workbook.time_zone),
-        decided_at=request.decided_at or history.decision_seen_on,
-        approver_note=request.approver_note,
-        source=request.source,
-        row_number=request.row_number,
-        status_cell_url=workbook.get_status_cell_url(request),
-        approver_notified_at=history.approver_notified_at,
-        has_notice_failed=history.has_notice_failed,
-    )
+    created_at = parse_datetime(request.created_at_cell)
+    return {
+        "requestId": request.request_id,
+        "employeeId": request.employee_id,
+        "startDate": request.start_date,
+        "endDate": request.end_date,
+        "days": request.days,
+        "type": request.type,
+        "note": request.note,
+        "status": request.status,
+        "createdAt": created_at and created_at.replace(tzinfo=workbook.time_zone),
+        "decidedAt": parse_date(request.decided_at_cell) or history.decision_seen_on,
+        "approverNote": request.approver_note,
+        "source": request.source,
+        "rowNumber": request.row_number,
+        "statusCellUrl": workbook.get_status_cell_url(request),
+        "approverNotifiedAt": history.approver_notified_at,
+        "hasNoticeFailed": history.has_notice_failed,
+    }

@@ -1,3 +1,5 @@
+"""A snapshot holds thousands of views, which are built several times faster as plain dicts."""
+
 import datetime
 from typing import Annotated
 
@@ -7,6 +9,10 @@ from typing_extensions import TypedDict
 from leavebook.domain.entities import LeaveType, RequestSource, RequestStatus, Role
 from leavebook.spreadsheet.diagnostics import DiagnosticCode
 from leavebook.web.schemas import Schema
+
+PrivateDayCount = Annotated[
+    float | None, Field(description="Only for the viewer and direct reports")
+]
 
 
 class WorkbookCreateBody(Schema):
@@ -19,82 +25,83 @@ class WorkbookConnectBody(Schema):
     url_or_id: str = Field(max_length=2000)
 
 
-class WorkbookView(Schema):
+class WorkbookView(TypedDict):
     id: str
     title: str
     role: Role
-    my_employee_id: str
-    template_version: int
+    myEmployeeId: str
+    templateVersion: int
     url: str
-    notice_recipient_id: str | None = Field(description="Who is told of the viewer's requests")
+    noticeRecipientId: Annotated[
+        str | None, Field(description="Who is told of the viewer's requests")
+    ]
 
 
-class SettingsView(Schema):
-    work_week: str
-    year_start: datetime.date
-    time_zone: str
+class SettingsView(TypedDict):
+    workWeek: str
+    yearStart: datetime.date
+    timeZone: str
 
 
-class EmployeeView(Schema):
-    employee_id: str
-    full_name: str
+class EmployeeView(TypedDict):
+    employeeId: str
+    fullName: str
     email: str
     mobile: str
     position: str
     department: str
-    approver_id: str | None
-    annual_allowance: float | None = Field(description="Only for the viewer and direct reports")
-    carry_over: float | None = Field(description="Only for the viewer and direct reports")
+    approverId: str | None
+    annualAllowance: PrivateDayCount
+    carryOver: PrivateDayCount
     active: bool
-    work_week: str | None
+    workWeek: str | None
 
 
-class RequestView(Schema):
-    request_id: str
-    employee_id: str
-    start_date: datetime.date
-    end_date: datetime.date
+class RequestView(TypedDict):
+    requestId: str
+    employeeId: str
+    startDate: datetime.date
+    endDate: datetime.date
     days: float
     type: LeaveType
     note: str
     status: RequestStatus
-    created_at: datetime.datetime | None
-    decided_at: datetime.date | None
-    approver_note: str
+    createdAt: datetime.datetime | None
+    decidedAt: datetime.date | None
+    approverNote: str
     source: RequestSource
-    row_number: int
-    status_cell_url: str
-    approver_notified_at: datetime.datetime | None
-    has_notice_failed: bool
+    rowNumber: int
+    statusCellUrl: str
+    approverNotifiedAt: datetime.datetime | None
+    hasNoticeFailed: bool
 
 
-# A snapshot holds thousands of these, which are built several times faster as plain dicts.
 class AbsenceView(TypedDict):
     employeeId: str
     startDate: datetime.date
     endDate: datetime.date
 
 
-class HolidayView(Schema):
+class HolidayView(TypedDict):
     date: datetime.date
     name: str
 
 
-class DiagnosticView(Schema):
+class DiagnosticView(TypedDict):
     code: DiagnosticCode
     tab: str
     cell: str
-    cell_url: str
+    cellUrl: str
     value: str
-    employee_id: str | None
+    employeeId: str | None
 
 
-class Snapshot(Schema):
+class Snapshot(TypedDict):
     workbook: WorkbookView
     settings: SettingsView
     staff: list[EmployeeView]
     requests: list[RequestView]
-    absences: list[AbsenceView] = Field(description="Sorted by start date")
+    absences: Annotated[list[AbsenceView], Field(description="Sorted by start date")]
     holidays: list[HolidayView]
     diagnostics: list[DiagnosticView]
-    diagnostic_count: int = Field(description="The number of diagnostics before the cap")
+    diagnosticCount: Annotated[int, Field(description="The number of diagnostics before the cap")]

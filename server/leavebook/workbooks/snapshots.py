@@ -3,8 +3,10 @@
 import hashlib
 from dataclasses import dataclass
 
+import orjson
+
 from leavebook.workbooks.access import Viewer, WorkbookAccess
-from leavebook.workbooks.views import serialize_snapshot
+from leavebook.workbooks.views import build_snapshot
 
 
 @dataclass(frozen=True)
@@ -33,7 +35,7 @@ def _is_unchanged(access: WorkbookAccess, known_etag: str) -> bool:
 def _build_reply(access: WorkbookAccess, viewer: Viewer) -> SnapshotReply:
     # Read before the snapshot is built, so that an event in between invalidates the saved ETag.
     revision = access.etags.get_revision()
-    body = serialize_snapshot(access.resources, viewer)
+    body = orjson.dumps(build_snapshot(access.resources, viewer), option=orjson.OPT_UTC_Z)
     etag = f'"{hashlib.sha256(body).hexdigest()[:32]}"'
     access.etags.save_etag(
         etag, workbook=viewer.workbook, content_hash=viewer.content_hash, revision=revision

@@ -1,7 +1,5 @@
 """One viewer's snapshot: the public views, plus their own and their direct reports' data."""
 
-import orjson
-
 from leavebook.domain.entities import Role
 from leavebook.domain.work_week import format_work_week
 from leavebook.resources import Resources
@@ -9,27 +7,21 @@ from leavebook.spreadsheet.diagnostics import Diagnostic
 from leavebook.spreadsheet.links import format_cell_reference
 from leavebook.spreadsheet.workbook import Workbook
 from leavebook.workbooks.access import Viewer
-from leavebook.workbooks.public_views import get_public_views, serialize_employee
+from leavebook.workbooks.public_views import build_employee_view, get_public_views
 from leavebook.workbooks.request_views import build_request_views
-from leavebook.workbooks.schemas import (
-    DiagnosticView,
-    HolidayView,
-    SettingsView,
-    Snapshot,
-    WorkbookView,
-)
+from leavebook.workbooks.schemas import DiagnosticView, Snapshot, WorkbookView
 
 MAX_DIAGNOSTIC_COUNT = 200
 
 
-def serialize_snapshot(resources: Resources, viewer: Viewer) -> bytes:
+def build_snapshot(resources: Resources, viewer: Viewer) -> Snapshot:
     workbook = viewer.workbook
     organization = workbook.organization
     visible_staff = [viewer.employee, *organization.get_direct_reports(viewer.employee)]
     visible_ids = {employee.employee_id for employee in visible_staff}
     public_views = get_public_views(workbook)
     staff_views = public_views.staff_by_id | {
-        employee.employee_id: serialize_employee(employee, has_allowance=True)
+        employee.employee_id: build_employee_view(employee, has_allowance=True)
         for employee in visible_staff
     }
     diagnostics = [
@@ -37,41 +29,39 @@ def serialize_snapshot(resources: Resources, viewer: Viewer) -> bytes:
         for diagnostic in workbook.diagnostics
         if viewer.is_owner or diagnostic.employee_id in visible_ids
     ]
-    snapshot = Snapshot(
-        workbook=build_workbook_view(viewer),
-        settings=SettingsView(
-            work_week=format_work_week(organization.settings.work_week),
-            year_start=organization.settings.year_start,
-            time_zone=str(workbook.time_zone),
-        ),
-        staff=[],
-        requests=build_request_views(resources, workbook, visible_staff),
-        absences=[],
-        holidays=[
-            HolidayView(date=holiday.date, name=holiday.name) for holiday in organization.holidays
+    return {
+        "workbook": build_workbook_view(viewer),
+        "settings": {
+            "workWeek": format_work_week(organization.settings.work_week),
+            "yearStart": organization.settings.year_start,
+            "timeZone": str(workbook.time_zone),
+        },
+        "staff": list(staff_views.values()),
+        "requests": build_request_views(resources, workbook, visible_staff),
+        "absences": public_views.absences,
+        "holidays": [
+            {"date": holiday.date, "name": holiday.name} for holiday in organization.holidays
         ],
-        diagnostics=[
+        "diagnostics": [
             _build_diagnostic_view(workbook, diagnostic)
             for diagnostic in diagnostics[:MAX_DIAGNOSTIC_COUNT]
         ],
-        diagnostic_count=len(diagnostics),
-    )
-    bulk_fields = {"staff": list(staff_views.values()), "absences": public_views.absences}
-    return orjson.dumps(snapshot.model_dump(mode="json") | bulk_fields)
+        "diagnosticCount": len(diagnostics),
+    }
 
 
 def build_workbook_view(viewer: Viewer) -> WorkbookView:
     metadata, organization = viewer.workbook.metadata, viewer.workbook.organization
     recipient = organization.find_notice_recipient(viewer.employee, viewer.creator_email)
-    return WorkbookView(
-        id=metadata.id,
-        title=metadata.title,
-        role=_get_role(viewer),
-        my_employee_id=viewer.employee.employee_id,
-        template_version=organization.settings.template_version,
-        url=metadata.url,
-        notice_recipient_id=recipient.employee_id if recipient else None,
-    )
+    return {
+        "id": metadata.id,
+        "title": metadata.title,
+        "role": _get_role(viewer),
+        "myEmployeeId": viewer.employee.employee_id,
+        "templateVersion": organization.settings.template_version,
+        "url": metadata.url,
+        "noticeRecipientId": recipient.employee_id if recipient else None,
+    }
 
 
 def _get_role(viewer: Viewer) -> Role:
@@ -83,11 +73,11 @@ def _get_role(viewer: Viewer) -> Role:
 
 def _build_diagnostic_view(workbook: Workbook, diagnostic: Diagnostic) -> DiagnosticView:
     position = (diagnostic.row_number, diagnostic.column_index)
-    return DiagnosticView(
-        code=diagnostic.code,
-        tab=diagnostic.tab,
-        cell=format_cell_reference(*position),
-        cell_url=workbook.get_cell_url(diagnostic.tab, *position),
-        value=diagnostic.value,
-        employee_id=diagnostic.employee_id,
-    )
+    return {
+        "code": diagnostic.code,
+        "tab": diagnostic.tab,
+        "cell": format_cell_reference(*position),
+        "cellUrl": workbook.get_cell_url(diagnostic.tab, *position),
+        "value": diagnostic.value,
+        "employeeId": diagnostic.employee_id,
+    }
