@@ -10,7 +10,7 @@ from dev.fake_google.discovery import validate_body
 from dev.fake_google.edits import apply_edits, can_edit_range
 from dev.fake_google.errors import GoogleError
 from dev.fake_google.formulas import evaluate_sheet
-from dev.fake_google.state import GoogleState, Sheet, Spreadsheet, State
+from dev.fake_google.state import GoogleState, Sheet, Spreadsheet, State, transpose_rows
 from dev.fake_google.tokens import authenticate_caller
 from leavebook.integrations.google_oauth import SHEETS_SCOPE
 
@@ -62,10 +62,12 @@ async def get_values(
 ) -> Response:
     spreadsheet = _open_spreadsheet(state, spreadsheet_id, email, ("owner", "writer", "reader"))
     spreadsheet.read_count += 1
+    major_dimension = request.query_params.get("majorDimension", "ROWS")
     value_ranges = []
     for range_text in request.query_params.getlist("ranges"):
         rows = _read_range(spreadsheet, range_text)
-        value_ranges.append({"majorDimension": "ROWS", **({"values": rows} if rows else {})})
+        values = transpose_rows(rows) if major_dimension == "COLUMNS" else rows
+        value_ranges.append(_omit_defaults(majorDimension=major_dimension, values=values))
     return Response(orjson.dumps({"valueRanges": value_ranges}), media_type="application/json")
 
 

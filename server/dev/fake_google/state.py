@@ -1,7 +1,8 @@
 """Everything that fake Google knows. It lives in memory and is gone after a restart."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Iterable
 from dataclasses import dataclass, field
+from itertools import zip_longest
 from typing import Annotated, Any, Literal
 
 from fastapi import Depends, Request
@@ -93,7 +94,7 @@ class GoogleState:
         return None
 
 
-def trim_rows(rows: list[list[Any]]) -> list[list[Any]]:
+def trim_rows(rows: Iterable[Iterable[Any]]) -> list[list[Any]]:
     """Drop trailing empty cells and rows, as Google does."""
     trimmed_rows = [list(row) for row in rows]
     for row in trimmed_rows:
@@ -102,6 +103,11 @@ def trim_rows(rows: list[list[Any]]) -> list[list[Any]]:
     while trimmed_rows and not trimmed_rows[-1]:
         trimmed_rows.pop()
     return trimmed_rows
+
+
+def transpose_rows(rows: list[list[Any]]) -> list[list[Any]]:
+    """Return the columns of `rows`, trimmed in the same way."""
+    return trim_rows(zip_longest(*rows, fillvalue=""))
 
 
 async def get_state(request: Request) -> GoogleState:

@@ -53,6 +53,7 @@ class SheetsClient:
         request = self._values.batchGet(
             spreadsheetId=spreadsheet_id,
             ranges=ranges,
+            majorDimension="COLUMNS",
             valueRenderOption="UNFORMATTED_VALUE",
             dateTimeRenderOption="SERIAL_NUMBER",
             prettyPrint=False,
@@ -91,7 +92,7 @@ class SheetsClient:
 
 
 def decode_values(values_json: bytes) -> list[list[list[Any]]]:
-    """Return the rows of each range in a `get_values` reply, in the order requested."""
+    """Return the columns of each range in a `get_values` reply, in the order requested."""
     value_ranges = orjson.loads(values_json).get("valueRanges", [])
     return [value_range.get("values", []) for value_range in value_ranges]
 

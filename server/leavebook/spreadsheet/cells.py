@@ -7,6 +7,7 @@ from functools import lru_cache
 
 CellValue = str | int | float | bool
 Rows = list[list[CellValue]]
+Columns = list[list[CellValue]]
 
 SERIAL_EPOCH = datetime.fromisoformat("1899-12-30")
 MIN_YEAR, MAX_YEAR = 2000, 2099
@@ -32,9 +33,9 @@ DATE_FORMATS = (
 )
 
 
-def get_cell(row: list[CellValue], column_index: int) -> CellValue:
-    """Google omits the trailing empty cells of a row."""
-    return row[column_index] if column_index < len(row) else ""
+def get_cell(values: list[CellValue], index: int) -> CellValue:
+    """Google omits the trailing empty cells of a row or column."""
+    return values[index] if index < len(values) else ""
 
 
 def parse_text(value: CellValue) -> str:

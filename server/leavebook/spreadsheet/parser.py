@@ -5,7 +5,7 @@ from leavebook.domain.entities import Holiday
 from leavebook.domain.organization import Organization
 from leavebook.domain.time_zones import parse_time_zone
 from leavebook.errors import LayoutError
-from leavebook.spreadsheet.cells import Rows
+from leavebook.spreadsheet.cells import Columns
 from leavebook.spreadsheet.layout import DATA_TABS, HOLIDAYS, REQUESTS, SETTINGS, STAFF, TabLayout
 from leavebook.spreadsheet.metadata import SpreadsheetMetadata
 from leavebook.spreadsheet.readers import read_date, read_text
@@ -16,9 +16,9 @@ from leavebook.spreadsheet.table import Table
 from leavebook.spreadsheet.workbook import Tab, Workbook
 
 
-def parse_workbook(metadata: SpreadsheetMetadata, rows_by_tab: dict[str, Rows]) -> Workbook:
+def parse_workbook(metadata: SpreadsheetMetadata, columns_by_tab: dict[str, Columns]) -> Workbook:
     """Turn cell values into entities. Only the layout and the row limits can make it fail."""
-    tables = {layout: _build_table(layout, rows_by_tab) for layout in DATA_TABS}
+    tables = {layout: _build_table(layout, columns_by_tab) for layout in DATA_TABS}
 
     organization = Organization(
         settings=parse_settings(tables[SETTINGS]),
@@ -40,10 +40,10 @@ def parse_workbook(metadata: SpreadsheetMetadata, rows_by_tab: dict[str, Rows]) 
     )
 
 
-def _build_table(layout: TabLayout, rows_by_tab: dict[str, Rows]) -> Table:
-    if layout.title not in rows_by_tab:
+def _build_table(layout: TabLayout, columns_by_tab: dict[str, Columns]) -> Table:
+    if layout.title not in columns_by_tab:
         raise LayoutError(f"Tab {layout.title} is missing", reason="missing_tab", tab=layout.title)
-    return Table(layout, rows_by_tab[layout.title])
+    return Table(layout, columns_by_tab[layout.title])
 
 
 def _describe_tab(table: Table, metadata: SpreadsheetMetadata) -> Tab:

@@ -1,6 +1,6 @@
 """Finds the header of a tab, reads its columns by name and collects their diagnostics.
 
-A column has few distinct values, so reading by column is several times faster than by row.
+Most columns have few distinct values, so reading by column parses each value only once.
 """
 
 from collections.abc import Collection, Iterable, Sequence
@@ -10,7 +10,7 @@ from typing import TypeVar
 
 from leavebook.errors import LayoutError, RowLimitExceededError
 from leavebook.spreadsheet import cells
-from leavebook.spreadsheet.cells import CellValue, Rows
+from leavebook.spreadsheet.cells import CellValue, Columns
 from leavebook.spreadsheet.diagnostics import MAX_VALUE_LENGTH, Diagnostic, DiagnosticCode
 from leavebook.spreadsheet.layout import TabLayout, normalize_name
 from leavebook.spreadsheet.readers import Reader, Value
@@ -23,12 +23,16 @@ Entity = TypeVar("Entity")
 class Table:
     """The filled rows of a tab. `row_numbers` and every column have one element for each."""
 
-    def __init__(self, layout: TabLayout, rows: Rows) -> None:
+    def __init__(self, layout: TabLayout, tab_columns: Columns) -> None:
         self.layout = layout
-        header_row_number, self.column_indexes = _find_header(layout, rows)
-        self.row_numbers: Sequence[int] = range(header_row_number + 1, len(rows) + 1)
-        self._rows = rows
-        self._columns = _transpose_rows(rows[header_row_number - 1 :], self.column_indexes)
+        header_row_number, self.column_indexes = _find_header(layout, tab_columns)
+        last_row_number = max(len(tab_columns[index]) for index in self.column_indexes.values())
+        self.row_numbers: Sequence[int] = range(header_row_number + 1, last_row_number + 1)
+        self._tab_columns = tab_columns
+        self._columns = {
+            column: _pad_column(tab_columns[index], last_row_number)[header_row_number:]
+            for column, index in self.column_indexes.items()
+        }
         self._codes_by_cell: dict[tuple[int, int], DiagnosticCode] = {}
         self._employee_ids_by_row: dict[int, str | None] = {}
         self._drop_blank_rows()
@@ -82,7 +86,7 @@ class Table:
     def _build_diagnostic(
         self, code: DiagnosticCode, row_number: int, column_index: int
     ) -> Diagnostic:
-        value = cells.get_cell(self._rows[row_number - 1], column_index)
+        value = cells.get_cell(self._tab_columns[column_index], row_number - 1)
         return Diagnostic(
             code="error_cell" if cells.is_error(value) else code,
             tab=self.layout.title,
@@ -111,12 +115,6 @@ def build_entities(entity_class: type[Entity], **columns: Iterable[object]) -> l
     return list(map(entity_class, *(columns[name] for name in signature(entity_class).parameters)))
 
 
-def _transpose_rows(rows: Rows, column_indexes: dict[str, int]) -> dict[str, Sequence[CellValue]]:
-    """Return the cells below the header, which is the first of `rows`, by column."""
-    columns = list(islice(zip_longest(*rows, fillvalue=""), len(rows[0])))
-    return {column: columns[index][1:] for column, index in column_indexes.items()}
-
-
 def check_row_limit(layout: TabLayout, row_count: int) -> None:
     if row_count > layout.max_row_count:
         raise RowLimitExceededError(
@@ -126,12 +124,16 @@ def check_row_limit(layout: TabLayout, row_count: int) -> None:
         )
 
 
-def _find_header(layout: TabLayout, rows: Rows) -> tuple[int, dict[str, int]]:
+def _pad_column(values: list[CellValue], length: int) -> list[CellValue]:
+    return values + [""] * (length - len(values))
+
+
+def _find_header(layout: TabLayout, tab_columns: Columns) -> tuple[int, dict[str, int]]:
     """Return the number of the row that names the most columns, and each column's index."""
     columns_by_name = {normalize_name(column): column for column in layout.columns}
+    first_rows = islice(zip_longest(*tab_columns, fillvalue=""), MAX_TITLE_ROW_COUNT + 1)
     candidates = [
-        [columns_by_name.get(normalize_name(str(value))) for value in row]
-        for row in rows[: MAX_TITLE_ROW_COUNT + 1]
+        [columns_by_name.get(normalize_name(str(value))) for value in row] for row in first_rows
     ]
     header = max(candidates, key=lambda columns: len(set(columns) - {None}), default=[])
 

@@ -53,12 +53,13 @@ def get_fresh_hash_key(workbook_id: str) -> str:
 
 def parse_content(content_hash: bytes, content: Content) -> WorkbookVersion:
     """Parse `content`, unless this process has already parsed the same values."""
-    if version := _find_parsed_version(content.metadata.id, content_hash):
+    metadata = content.metadata
+    if version := _find_parsed_version(metadata.id, content_hash):
         return version
-    rows_by_tab = dict(zip(content.metadata.tabs, decode_values(content.values_json), strict=False))
-    version = WorkbookVersion(content_hash, parse_workbook(content.metadata, rows_by_tab))
+    columns_by_tab = dict(zip(metadata.tabs, decode_values(content.values_json), strict=False))
+    version = WorkbookVersion(content_hash, parse_workbook(metadata, columns_by_tab))
     with _parsed_versions_lock:
-        _parsed_versions[content.metadata.id] = version
+        _parsed_versions[metadata.id] = version
     return version
 
 

@@ -16,6 +16,10 @@ def insert_extra_column(rows):
     return [["Comment", *row] for row in rows]
 
 
+def insert_blank_column(rows):
+    return [[row[0], "", *row[1:]] for row in rows]
+
+
 def reverse_columns(rows):
     return [row[::-1] for row in rows]
 
@@ -33,6 +37,7 @@ REARRANGEMENTS = [
     insert_title_rows,
     insert_blank_rows,
     insert_extra_column,
+    insert_blank_column,
     reverse_columns,
     respell_headers,
 ]
@@ -77,6 +82,14 @@ def test_missing_tab_is_named(company):
 
     assert get_error(response) == (422, "layout")
     assert response.json()["details"] == {"reason": "missing_tab", "tab": "Holidays"}
+
+
+def test_emptied_tab_names_its_first_column(company):
+    company.replace_tabs({"Holidays": []})
+
+    details = company.maya.refresh_snapshot().json()["details"]
+
+    assert details == {"reason": "missing_column", "tab": "Holidays", "column": "date"}
 
 
 @pytest.mark.parametrize(

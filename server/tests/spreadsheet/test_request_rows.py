@@ -32,6 +32,9 @@ cell_values = st.one_of(
         ({"startDate": "2027-06-07T23:30:00"}, {"startDate": "2027-06-07"}),
         ({"days": 0.5}, {"days": 0.5}),
         ({"requestId": 7.0}, {"requestId": "7"}),
+        ({"requestId": "a", "source": " App "}, {"source": "app"}),
+        ({"createdAt": JUNE_7 + 0.5}, {"createdAt": "2027-06-07T12:00:00Z"}),
+        ({"decidedAt": JUNE_7}, {"decidedAt": "2027-06-07"}),
     ],
 )
 def test_row_is_read_without_a_diagnostic(company, values, expected_fields):

@@ -3,6 +3,7 @@
 from contextlib import suppress
 from datetime import date
 
+from dev.fake_google.state import transpose_rows
 from leavebook.spreadsheet.cells import convert_to_serial
 from leavebook.spreadsheet.layout import DATA_TABS
 from leavebook.spreadsheet.metadata import SpreadsheetMetadata, TabProperties
@@ -59,4 +60,5 @@ def build_tabs(staff, requests=(), holidays=(), **settings):
 
 def parse_tabs(rows_by_tab):
     tabs = {title: TabProperties(index, title) for index, title in enumerate(rows_by_tab)}
-    return parse_workbook(SpreadsheetMetadata("id", "url", "Acme", "UTC", tabs), rows_by_tab)
+    columns_by_tab = {title: transpose_rows(rows) for title, rows in rows_by_tab.items()}
+    return parse_workbook(SpreadsheetMetadata("id", "url", "Acme", "UTC", tabs), columns_by_tab)
