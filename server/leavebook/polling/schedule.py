@@ -14,6 +14,8 @@ from leavebook.resources import Resources
 from leavebook.workbooks.models import ConnectedWorkbook, Membership
 
 QUOTA_SHARE = 0.5
+# Open workbooks take at most this much of the polling budget, so idle ones still get their mail.
+MAX_OPEN_SHARE = 0.9
 # An idle workbook's tab titles have left the cache, so its poll also reads the metadata.
 READS_PER_IDLE_POLL = 2
 MAX_UNUSED_DURATION = timedelta(days=30)
@@ -23,18 +25,17 @@ MAX_UNUSED_DURATION = timedelta(days=30)
 class PollRates:
     # Between two polls of one open workbook.
     open_interval_seconds: float
-    # Between the polls of any two idle workbooks. Infinite when open ones use the whole budget.
+    # Between the polls of any two idle workbooks.
     idle_spacing_seconds: float
 
 
 def calculate_poll_rates(settings: Settings, open_count: int) -> PollRates:
     reads_per_second = settings.google_reads_per_minute * QUOTA_SHARE / 60
-    spare_reads_per_second = reads_per_second - open_count / settings.open_poll_interval_seconds
-    if spare_reads_per_second <= 0:
-        return PollRates(open_count / reads_per_second, math.inf)
-    return PollRates(
-        settings.open_poll_interval_seconds, READS_PER_IDLE_POLL / spare_reads_per_second
+    open_interval_seconds = max(
+        settings.open_poll_interval_seconds, open_count / (reads_per_second * MAX_OPEN_SHARE)
     )
+    idle_reads_per_second = reads_per_second - open_count / open_interval_seconds
+    return PollRates(open_interval_seconds, READS_PER_IDLE_POLL / idle_reads_per_second)
 
 
 def claim_due_workbooks(resources: Resources) -> list[str]:
@@ -47,8 +48,7 @@ def claim_due_workbooks(resources: Resources) -> list[str]:
         for workbook_id in open_ids
         if _claim_interval(redis, f"workbook:{workbook_id}:polled", rates.open_interval_seconds)
     ]
-    spacing_seconds = rates.idle_spacing_seconds
-    if math.isfinite(spacing_seconds) and _claim_interval(redis, "idle_polled", spacing_seconds):
+    if _claim_interval(redis, "idle_polled", rates.idle_spacing_seconds):
         due_ids += _claim_idle_workbook(resources, open_ids)
     return due_ids
 

@@ -1,23 +1,32 @@
-import math
 from datetime import timedelta
 
 import pytest
 
 from leavebook.polling.presence import mark_socket_open
-from leavebook.polling.schedule import PollRates, calculate_poll_rates, claim_due_workbooks
+from leavebook.polling.schedule import calculate_poll_rates, claim_due_workbooks
 
 
-@pytest.mark.parametrize(
-    ("open_count", "expected_rates"),
-    [
-        (0, PollRates(10, 0.8)),
-        (20, PollRates(10, 4)),
-        (25, PollRates(10, math.inf)),
-        (100, PollRates(40, math.inf)),
-    ],
-)
-def test_polling_stays_within_half_of_the_quota(resources, open_count, expected_rates):
-    assert calculate_poll_rates(resources.settings, open_count) == expected_rates
+@pytest.mark.parametrize("open_count", [0, 20, 25, 100])
+def test_polling_takes_half_of_the_quota(resources, open_count):
+    rates = calculate_poll_rates(resources.settings, open_count)
+
+    reads_per_second = open_count / rates.open_interval_seconds + 2 / rates.idle_spacing_seconds
+    assert reads_per_second * 60 == pytest.approx(150)
+
+
+@pytest.mark.parametrize(("open_count", "expected_seconds"), [(22, 10), (25, 11), (90, 40)])
+def test_open_interval_grows_with_open_workbooks(resources, open_count, expected_seconds):
+    rates = calculate_poll_rates(resources.settings, open_count)
+
+    assert round(rates.open_interval_seconds) == expected_seconds
+
+
+def test_idle_workbook_is_polled_beside_many_open_ones(company, resources, clock):
+    clock.shift(timedelta(minutes=16))
+    for index in range(100):
+        mark_socket_open(resources.redis, f"workbook{index}", "socket")
+
+    assert company.id in claim_due_workbooks(resources)
 
 
 def test_open_workbook_is_due_once_per_interval(company, resources):
