@@ -2,7 +2,7 @@
 
 import hashlib
 from collections import Counter
-from collections.abc import Iterable
+from collections.abc import Iterable, Mapping
 
 from leavebook.domain.entities import LeaveRequest, RequestStatus
 
@@ -22,11 +22,28 @@ def index_requests(requests: Iterable[LeaveRequest]) -> dict[str, LeaveRequest]:
     requests_by_key = {}
     repeat_counts: Counter[str] = Counter()
     for request in sorted(requests, key=lambda request: REPEAT_ORDER.index(request.status)):
-        dates = f"{request.start_date}/{request.end_date}"
-        identity = f"{request.employee_id.lower()}/{request.stored_id or dates}"
+        identity = _get_identity(request)
         requests_by_key[_hash_text(f"{identity}/{repeat_counts[identity]}")] = request
         repeat_counts[identity] += 1
     return requests_by_key
+
+
+def find_undecided_keys(requests_by_key: Mapping[str, LeaveRequest]) -> set[str]:
+    """Return the keys under which a decision can appear.
+
+    A Pending row that repeats a Cancelled one takes over that row's key if it is rejected.
+    """
+    pending_identities = {
+        _get_identity(request)
+        for request in requests_by_key.values()
+        if request.status is RequestStatus.PENDING
+    }
+    return {
+        key
+        for key, request in requests_by_key.items()
+        if request.status in (RequestStatus.PENDING, RequestStatus.CANCELLED)
+        and _get_identity(request) in pending_identities
+    }
 
 
 def get_employee_key(workbook_id: str, employee_id: str) -> str:
@@ -37,6 +54,11 @@ def get_fingerprint(request: LeaveRequest) -> str:
     """Hash the cells that must stay unchanged before a typed row counts as complete."""
     leave_type = request.type if request.has_known_type else None
     return _hash_text(f"{request.employee_id}/{request.start_date}/{request.end_date}/{leave_type}")
+
+
+def _get_identity(request: LeaveRequest) -> str:
+    reference = request.stored_id or f"{request.start_date}/{request.end_date}"
+    return f"{request.employee_id.lower()}/{reference}"
 
 
 def _hash_text(text: str) -> str:

@@ -11,7 +11,12 @@ from leavebook.notifications.content import build_mail_content
 from leavebook.notifications.delivery import FIRST_RETRY_DELAY, MailId
 from leavebook.notifications.models import Mail, MailKind, TrackedRequest
 from leavebook.notifications.rendering import has_recipient
-from leavebook.notifications.request_keys import get_employee_key, get_fingerprint, index_requests
+from leavebook.notifications.request_keys import (
+    find_undecided_keys,
+    get_employee_key,
+    get_fingerprint,
+    index_requests,
+)
 from leavebook.spreadsheet.cells import parse_datetime
 from leavebook.spreadsheet.workbook import Workbook
 
@@ -31,9 +36,9 @@ class RequestTracker:
 
     def record_baseline(self) -> None:
         """Remember what a newly connected workbook holds, so that only later changes are mailed."""
-        for key, request in index_requests(self._organization.list_requests()).items():
-            if request.status is RequestStatus.PENDING:
-                self._start_tracking(key, request, needs_notice=False, needs_reminder=False)
+        requests = index_requests(self._organization.list_requests())
+        for key in find_undecided_keys(requests):
+            self._start_tracking(key, requests[key], needs_notice=False, needs_reminder=False)
 
     def queue_notice(self, request: LeaveRequest) -> MailId:
         """Queue the notice of a request made in the app. The worker sends it if no caller does."""
@@ -57,15 +62,15 @@ class RequestTracker:
             for key, record in records.items()
             if key not in requests or get_fingerprint(requests[key]) != record.fingerprint
         }
-        for key, request in requests.items():
-            if request.status is RequestStatus.PENDING and key not in records:
-                needs_notice, needs_reminder = displaced_records.get(
-                    get_fingerprint(request), (True, True)
-                )
-                self._start_tracking(key, request, needs_notice, needs_reminder)
+        undecided_keys = find_undecided_keys(requests)
+        for key in undecided_keys - records.keys():
+            needs_notice, needs_reminder = displaced_records.get(
+                get_fingerprint(requests[key]), (True, True)
+            )
+            self._start_tracking(key, requests[key], needs_notice, needs_reminder)
 
         for key, record in records.items():
-            self._update_record(record, requests.get(key))
+            self._update_record(record, requests.get(key), is_undecided=key in undecided_keys)
         return [requests[key] for key, record in records.items() if record.decided_on]
 
     def _get_key(self, request: LeaveRequest) -> str:
@@ -92,10 +97,13 @@ class RequestTracker:
         # The update covers a decision that was set back to Pending.
         self._session.execute(statement.on_duplicate_key_update(decided_on=None))
 
-    def _update_record(self, record: TrackedRequest, request: LeaveRequest | None) -> None:
+    def _update_record(
+        self, record: TrackedRequest, request: LeaveRequest | None, *, is_undecided: bool
+    ) -> None:
         if request is None or request.status is RequestStatus.CANCELLED:
             self._discard_unsent_mails(record.request_key)
-            self._session.delete(record)
+            if not is_undecided:
+                self._session.delete(record)
         elif request.status in DECIDED_STATUSES:
             self._discard_unsent_mails(record.request_key)
             self._queue_mail(record.request_key, request, MailKind.DECISION)

@@ -7,7 +7,7 @@ from leavebook.workbooks.models import ConnectedWorkbook, Membership
 
 
 @pytest.fixture
-def announced_company(company, google):
+def notified_company(company, google):
     """A company with one typed Pending row, whose notice has gone out."""
     company.add_request()
     company.run_polls(2)
@@ -86,10 +86,10 @@ def test_first_connection_sends_nothing(company, google, resources, clock):
     assert google.mails == []
 
 
-def test_decision_is_mailed_once_with_the_approver_in_copy(announced_company, google):
-    announced_company.edit_row("Requests", 2, status="Approved")
+def test_decision_is_mailed_once_with_the_approver_in_copy(notified_company, google):
+    notified_company.edit_row("Requests", 2, status="Approved")
 
-    announced_company.run_polls(3)
+    notified_company.run_polls(3)
 
     [headers] = [mail["headers"] for mail in google.mails]
     assert (headers["To"], headers["Cc"]) == (
@@ -98,37 +98,61 @@ def test_decision_is_mailed_once_with_the_approver_in_copy(announced_company, go
     )
 
 
-def test_blank_decision_date_is_the_day_that_polling_saw_it(announced_company, clock):
+def test_blank_decision_date_is_the_day_that_polling_saw_it(notified_company, clock):
     clock.shift(timedelta(days=1))
-    announced_company.edit_row("Requests", 2, status="Rejected")
+    notified_company.edit_row("Requests", 2, status="Rejected")
 
-    announced_company.run_polls()
+    notified_company.run_polls()
 
-    assert announced_company.maya.list_requests()[0]["decidedAt"] == "2027-03-10"
-
-
-def test_same_dates_typed_after_a_rejection_send_a_new_notice(announced_company, google):
-    announced_company.edit_row("Requests", 2, status="Rejected")
-    announced_company.add_request()
-
-    announced_company.run_polls(2)
-
-    assert google.mails[-1]["subject"].startswith("Maya asks for time off")
+    assert notified_company.maya.list_requests()[0]["decidedAt"] == "2027-03-10"
 
 
-def test_no_reminder_before_three_working_days(announced_company, google, clock):
-    announced_company.edit_row("Holidays", 2, date="2027-03-12")
+@pytest.fixture(params=["Rejected", "Cancelled"])
+def company_with_repeat(request, notified_company):
+    """The first row has ended, and row 3 asks for the same dates again."""
+    notified_company.edit_row("Requests", 2, status=request.param)
+    notified_company.run_polls()
+    notified_company.add_request()
+    notified_company.run_polls(2)
+    return notified_company
+
+
+def test_repeated_dates_send_a_new_notice(company_with_repeat, google):
+    assert sum("Maya asks for time off" in mail["subject"] for mail in google.mails) == 1
+
+
+@pytest.mark.parametrize(
+    ("status", "expected_subjects"),
+    [
+        ("Approved", ["Time off approved for Maya: 7 – 11 Jun 2027"]),
+        ("Rejected", ["Time off rejected for Maya: 7 – 11 Jun 2027"]),
+        ("Cancelled", []),
+    ],
+)
+def test_repeated_dates_get_their_own_decision_mail(
+    company_with_repeat, google, status, expected_subjects
+):
+    google.mails.clear()
+    company_with_repeat.edit_row("Requests", 3, status=status)
+
+    company_with_repeat.run_polls(2)
+
+    assert [mail["subject"] for mail in google.mails] == expected_subjects
+
+
+def test_no_reminder_before_three_working_days(notified_company, google, clock):
+    notified_company.edit_row("Holidays", 2, date="2027-03-12")
     clock.shift(timedelta(days=5))
 
-    announced_company.run_polls()
+    notified_company.run_polls()
 
     assert google.mails == []
 
 
-def test_one_reminder_after_three_working_days(announced_company, google, clock):
+def test_one_reminder_after_three_working_days(notified_company, google, clock):
     clock.shift(timedelta(days=3))
 
-    announced_company.run_polls(3)
+    notified_company.run_polls(3)
 
     [mail] = google.mails
     assert mail["subject"].startswith("Reminder: Maya is waiting for your decision")
