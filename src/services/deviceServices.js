@@ -9,7 +9,7 @@ import authBrowser from "./authBrowser";
 import DatePicker from "./DatePicker";
 import links from "./links";
 import locale from "./locale";
-import createNetwork from "./network";
+import network from "./network";
 import notifications from "./notifications";
 import pickFile from "./pickFile";
 
@@ -19,7 +19,7 @@ if (!apiUrl) throw new Error("EXPO_PUBLIC_API_URL must be set when the app is bu
 const deviceServices = {
   httpConfig: { baseURL: apiUrl },
   createSocket: (url) => new WebSocket(url),
-  network: createNetwork(apiUrl),
+  network,
   storage: AsyncStorage,
   secureStore: SecureStore,
   appState,

@@ -1,18 +1,12 @@
 import NetInfo from "@react-native-community/netinfo";
 
-const createNetwork = (apiUrl) => {
-  // By default NetInfo probes a Google host.
-  NetInfo.configure({
-    reachabilityUrl: `${apiUrl}/health`,
-    reachabilityMethod: "GET",
-    reachabilityTest: async (response) => response.ok,
-  });
+// The app reads only `isConnected`, so NetInfo's periodic probe of a Google host is turned off.
+NetInfo.configure({ reachabilityShouldRun: () => false });
 
-  return {
-    /** Reports whether the phone has a connection: once soon after subscribing, then on changes. */
-    subscribe: (onChange) =>
-      NetInfo.addEventListener(({ isConnected }) => onChange(isConnected !== false)),
-  };
+const network = {
+  /** Reports whether the phone has a connection: once soon after subscribing, then on changes. */
+  subscribe: (onChange) =>
+    NetInfo.addEventListener(({ isConnected }) => onChange(isConnected !== false)),
 };
 
-export default createNetwork;
+export default network;
