@@ -60,6 +60,8 @@ module.exports = defineConfig([
   expoConfig,
   {
     rules: {
+      curly: ["error", "multi-line"],
+      "import/newline-after-import": "error",
       "import/no-named-as-default-member": "off",
       "import/order": ["error", { alphabetize: { order: "asc", caseInsensitive: true } }],
       "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }],

@@ -134,8 +134,9 @@ export default class FakeWorkbook {
   notifyApprover(viewer, reference) {
     const request = this.findOwnRequest(viewer, reference);
     if (!request) throw new FakeApiError("request_not_found");
-    if (this.isMailWorking && viewer.approverId)
+    if (this.isMailWorking && viewer.approverId) {
       request.approverNotifiedAt ??= new Date().toISOString();
+    }
     request.hasNoticeFailed = request.approverNotifiedAt === null;
     return { approverNotifiedAt: request.approverNotifiedAt };
   }

@@ -1,5 +1,6 @@
 """The connections and clients that one process shares between its requests or tasks."""
 
+import httpx
 import jwt
 from celery import Celery
 from cryptography.fernet import Fernet
@@ -13,7 +14,6 @@ from leavebook.database import create_database_engine
 from leavebook.integrations.google_drive import DriveClient
 from leavebook.integrations.google_oauth import OAuthClient
 from leavebook.integrations.google_sheets import SheetsClient
-from leavebook.integrations.google_transport import create_http_client
 
 JWT_ALGORITHM = "HS256"
 REDIS_TIMEOUT_SECONDS = 5
@@ -33,7 +33,7 @@ class Resources:
         self.task_queue = Celery("leavebook", broker=settings.redis_url, set_as_current=False)
         self.session_key = jwt.Key.load(settings.session_secret.get_secret_value(), JWT_ALGORITHM)
         self.token_cipher = Fernet(settings.token_encryption_key.get_secret_value())
-        self._http_client = create_http_client(settings.google_timeout_seconds)
+        self._http_client = httpx.Client(timeout=settings.google_timeout_seconds)
         self.oauth = OAuthClient(settings, self._http_client)
         self.sheets = SheetsClient(settings.google_sheets_url, self._http_client)
         self.drive = DriveClient(settings.google_drive_url, self._http_client)

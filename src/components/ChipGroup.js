@@ -1,11 +1,20 @@
 import { ScrollView, View } from "react-native";
 import { createThemedStyles, RADII, SIZES, SPACING } from "../theme";
 import AppText from "./AppText";
-import Touchable from "./Touchable";
+import RadioOptions from "./RadioOptions";
 
-/** `options` are { value, label }. The chips scroll out to the edges of the screen. */
-const ChipGroup = ({ options, value, onChange }) => {
+/** Takes `options`, `value` and `onChange`. The chips scroll out to the edges of the screen. */
+const ChipGroup = (radioProps) => {
   const styles = useStyles();
+
+  const renderChip = (label, isSelected) => (
+    <View style={[styles.chip, isSelected && styles.selectedChip]}>
+      <AppText variant="label" style={isSelected && styles.selectedLabel}>
+        {label}
+      </AppText>
+    </View>
+  );
+
   return (
     <ScrollView
       horizontal
@@ -14,24 +23,7 @@ const ChipGroup = ({ options, value, onChange }) => {
       style={styles.scroll}
       contentContainerStyle={styles.content}
     >
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            role="radio"
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
-            style={styles.target}
-          >
-            <View style={[styles.chip, isSelected && styles.selectedChip]}>
-              <AppText variant="label" style={isSelected && styles.selectedLabel}>
-                {option.label}
-              </AppText>
-            </View>
-          </Touchable>
-        );
-      })}
+      <RadioOptions {...radioProps} renderOption={renderChip} optionStyle={styles.target} />
     </ScrollView>
   );
 };

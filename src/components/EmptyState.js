@@ -1,26 +1,21 @@
 import { StyleSheet, View } from "react-native";
-import { RADII, SPACING, useColors } from "../theme";
+import { RADII, SPACING } from "../theme";
 import AppText from "./AppText";
-import Icon from "./Icon";
+import IconTile from "./IconTile";
 
 /** Fills the space of missing content. `children` are its actions. */
-const EmptyState = ({ icon, tone = "brand", title, body, children }) => {
-  const { background, foreground } = useColors().tones[tone];
-  return (
-    <View style={styles.container}>
-      <View style={[styles.circle, { backgroundColor: background }]}>
-        <Icon name={icon} size={44} color={foreground} />
-      </View>
-      <AppText role="heading" variant="subtitle" isCentered>
-        {title}
-      </AppText>
-      <AppText isSecondary isCentered>
-        {body}
-      </AppText>
-      {children && <View style={styles.actions}>{children}</View>}
-    </View>
-  );
-};
+const EmptyState = ({ icon, tone = "brand", title, body, children }) => (
+  <View style={styles.container}>
+    <IconTile icon={icon} tone={tone} iconSize={44} style={styles.circle} />
+    <AppText role="heading" variant="subtitle" isCentered>
+      {title}
+    </AppText>
+    <AppText isSecondary isCentered>
+      {body}
+    </AppText>
+    {children && <View style={styles.actions}>{children}</View>}
+  </View>
+);
 
 export default EmptyState;
 
@@ -36,8 +31,6 @@ const styles = StyleSheet.create({
     width: 96,
     height: 96,
     alignSelf: "center",
-    alignItems: "center",
-    justifyContent: "center",
     marginBottom: 10,
     borderRadius: RADII.pill,
   },

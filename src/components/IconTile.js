@@ -2,11 +2,11 @@ import { StyleSheet, View } from "react-native";
 import { RADII, SIZES, useColors } from "../theme";
 import Icon from "./Icon";
 
-const IconTile = ({ icon, tone }) => {
+const IconTile = ({ icon, tone, iconSize, style }) => {
   const { background, foreground } = useColors().tones[tone];
   return (
-    <View style={[styles.tile, { backgroundColor: background }]}>
-      <Icon name={icon} color={foreground} />
+    <View style={[styles.tile, { backgroundColor: background }, style]}>
+      <Icon name={icon} size={iconSize} color={foreground} />
     </View>
   );
 };

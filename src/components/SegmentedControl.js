@@ -1,31 +1,26 @@
 import { View } from "react-native";
 import { createThemedStyles, RADII, SIZES } from "../theme";
 import AppText from "./AppText";
-import Touchable from "./Touchable";
+import RadioOptions from "./RadioOptions";
 
 const INSET = 3;
 
-const SegmentedControl = ({ options, value, onChange }) => {
+/** Takes `options`, `value` and `onChange`. */
+const SegmentedControl = (radioProps) => {
   const styles = useStyles();
+
+  const renderSegment = (label, isSelected) => (
+    <>
+      {isSelected && <View style={styles.highlight} />}
+      <AppText variant="label" isSecondary={!isSelected}>
+        {label}
+      </AppText>
+    </>
+  );
+
   return (
     <View role="radiogroup" style={styles.track}>
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            role="radio"
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
-            style={styles.segment}
-          >
-            {isSelected && <View style={styles.highlight} />}
-            <AppText variant="label" isSecondary={!isSelected}>
-              {option.label}
-            </AppText>
-          </Touchable>
-        );
-      })}
+      <RadioOptions {...radioProps} renderOption={renderSegment} optionStyle={styles.segment} />
     </View>
   );
 };

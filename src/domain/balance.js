@@ -1,16 +1,9 @@
 import { addDays, hasOverlap } from "./dates";
 import { isActiveRequest } from "./requests";
-import { countWorkingDays, createWorkCalendar } from "./workCalendar";
+import { countWorkingDays, getWorkCalendar } from "./workCalendar";
 
 // Removes binary floating-point error from sums of fractional days.
 const roundDays = (days) => Math.round(days * 1e6) / 1e6;
-
-/** Without an `employee`, returns the calendar of the whole organization. */
-export const getWorkCalendar = ({ settings, holidays }, employee) =>
-  createWorkCalendar(
-    employee?.workWeek ?? settings.workWeek,
-    holidays.map(({ date }) => date),
-  );
 
 /** Collects everything that the balances of `employee` depend on. */
 export const createLeaveAccount = (snapshot, employee, requests) => ({

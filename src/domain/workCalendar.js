@@ -16,6 +16,13 @@ export const createWorkCalendar = (workWeek, holidayDates) => ({
   holidayDates: new Set(holidayDates),
 });
 
+/** Without an `employee`, returns the calendar of the whole organization. */
+export const getWorkCalendar = ({ settings, holidays }, employee) =>
+  createWorkCalendar(
+    employee?.workWeek ?? settings.workWeek,
+    holidays.map(({ date }) => date),
+  );
+
 export const isInWorkWeek = (calendar, date) => calendar.weekdays.has(getWeekday(date));
 
 export const isWorkingDay = (calendar, date) =>

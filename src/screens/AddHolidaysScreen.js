@@ -17,11 +17,11 @@ const groupByYear = (holidays) =>
 
 const AddHolidaysScreen = () => {
   const { t } = useTranslation();
-  const { countries, location, preview, tickedHolidays, edit, setLocation, toggleDate } =
+  const { countries, location, preview, checkedHolidays, edit, setLocation, toggleDate } =
     useHolidayImport();
   const sections = useMemo(() => groupByYear(preview.data ?? []), [preview.data]);
   const currentQuery = location.country ? preview : countries;
-  const count = tickedHolidays.length;
+  const count = checkedHolidays.length;
 
   const footer = (
     <OnlineButton
@@ -29,7 +29,7 @@ const AddHolidaysScreen = () => {
       error={edit.error}
       isDisabled={count === 0}
       isLoading={edit.isPending}
-      onPress={() => edit.mutate(tickedHolidays)}
+      onPress={() => edit.mutate(checkedHolidays)}
     />
   );
 
@@ -40,7 +40,7 @@ const AddHolidaysScreen = () => {
         renderRow={(holiday) => (
           <HolidayCheckRow
             holiday={holiday}
-            isTicked={tickedHolidays.includes(holiday)}
+            isChecked={checkedHolidays.includes(holiday)}
             onToggle={toggleDate}
           />
         )}

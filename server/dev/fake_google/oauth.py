@@ -21,7 +21,7 @@ from leavebook.integrations.google_oauth import DRIVE_FILE_SCOPE, SHEETS_SCOPE
 KEY_ID = "fake-google"
 SIGNING_KEY = rsa.generate_private_key(public_exponent=65537, key_size=2048)
 TOKEN_LIFETIME_SECONDS = 3599
-UNTICKED_SCOPES = {"partial_scope": SHEETS_SCOPE, "no_drive_scope": DRIVE_FILE_SCOPE}
+DECLINED_SCOPES = {"partial_scope": SHEETS_SCOPE, "no_drive_scope": DRIVE_FILE_SCOPE}
 REQUIRED_PARAMETERS = {
     "client_id": CLIENT_ID,
     "response_type": "code",
@@ -55,7 +55,7 @@ async def submit_consent(
     if decision != "deny":
         result = {"code": secrets.token_urlsafe()}
         scopes = [
-            scope for scope in query["scope"].split() if scope != UNTICKED_SCOPES.get(decision)
+            scope for scope in query["scope"].split() if scope != DECLINED_SCOPES.get(decision)
         ]
         state.authorization_codes[result["code"]] = {
             **query,

@@ -14,8 +14,6 @@ from leavebook.resources import JWT_ALGORITHM, Resources
 
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=30)
 SESSION_IDLE_LIFETIME = timedelta(days=180)
-
-
 # Redis holds each session's account for this long, which keeps MySQL out of most API calls.
 ACCOUNT_CACHE_LIFETIME = timedelta(minutes=1)
 ENDED_MARKER = b"ended"

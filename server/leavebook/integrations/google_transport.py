@@ -19,10 +19,6 @@ class Credentials(Protocol):
     def refresh_access_token(self) -> str: ...
 
 
-def create_http_client(timeout_seconds: float) -> httpx.Client:
-    return httpx.Client(timeout=timeout_seconds)
-
-
 class AuthorizedTransport:
     """Implements `httplib2.Http.request` for one user."""
 

@@ -12,9 +12,8 @@ from leavebook.workbooks.access import Viewer, WorkbookAccess
 
 def queue_notice(resources: Resources, viewer: Viewer, request: LeaveRequest) -> MailId:
     with resources.database.begin() as session:
-        mail_id = RequestTracker(session, viewer.workbook, viewer.creator_email).queue_notice(
-            request
-        )
+        tracker = RequestTracker(session, viewer.workbook, viewer.creator_email)
+        mail_id = tracker.queue_notice(request)
     # A notice without a recipient has failed from now on, which the snapshot shows.
     publish_change(resources.redis, viewer.workbook.metadata.id, employee_ids=[])
     return mail_id

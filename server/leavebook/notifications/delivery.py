@@ -1,4 +1,4 @@
-"""Sends queued mails, each at most once however many processes try."""
+"""Sends queued mails. `locked_until` keeps two processes from sending the same one."""
 
 import asyncio
 import logging

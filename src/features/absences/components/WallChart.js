@@ -1,24 +1,24 @@
 import { useMemo, useState } from "react";
 import { useSelector } from "react-redux";
 import { ChipGroup } from "../../../components";
-import { getWorkCalendar } from "../../../domain/balance";
 import { getDepartmentKey, sortByText } from "../../../domain/text";
+import { getWorkCalendar } from "../../../domain/workCalendar";
 import useLocalization from "../../../i18n/useLocalization";
 import { selectSnapshot, SyncedList } from "../../sync";
 import { buildChartSections } from "../lib/sections";
 import { selectSchedule } from "../store/selectors";
 import { ChartHeaderRow, ChartPersonRow } from "./ChartRows";
 
-const EVERYONE = "";
+const ALL_DEPARTMENTS = "";
 
 const listDepartmentOptions = (staff, { t, language }) => {
   const namesByKey = new Map(
     staff.map((employee) => [getDepartmentKey(employee), employee.department]),
   );
-  namesByKey.delete(EVERYONE);
+  namesByKey.delete(ALL_DEPARTMENTS);
   const options = [...namesByKey].map(([value, label]) => ({ value, label }));
   return [
-    { value: EVERYONE, label: t("absences.everyone") },
+    { value: ALL_DEPARTMENTS, label: t("absences.everyone") },
     ...sortByText(options, ({ label }) => label, language),
   ];
 };
@@ -30,7 +30,7 @@ const WallChart = () => {
   const localization = useLocalization();
   const snapshot = useSelector(selectSnapshot);
   const schedule = useSelector(selectSchedule);
-  const [chosenDepartment, setChosenDepartment] = useState(EVERYONE);
+  const [chosenDepartment, setChosenDepartment] = useState(ALL_DEPARTMENTS);
   const options = useMemo(
     () => listDepartmentOptions(snapshot.staff, localization),
     [localization, snapshot],
@@ -38,11 +38,11 @@ const WallChart = () => {
   // A sync can remove the chosen department.
   const department = options.some(({ value }) => value === chosenDepartment)
     ? chosenDepartment
-    : EVERYONE;
+    : ALL_DEPARTMENTS;
 
   const sections = useMemo(() => {
     const absences = schedule.absences.filter(
-      ({ employee }) => department === EVERYONE || getDepartmentKey(employee) === department,
+      ({ employee }) => department === ALL_DEPARTMENTS || getDepartmentKey(employee) === department,
     );
     return buildChartSections({ ...schedule, absences }, getWorkCalendar(snapshot), localization);
   }, [department, localization, schedule, snapshot]);

@@ -1,30 +1,25 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { AppText, Card, Icon, Touchable, useOpenUrl } from "../../../components";
-import { RADII, useColors } from "../../../theme";
+import { StyleSheet } from "react-native";
+import { AppText, Card, IconTile, Touchable, useOpenUrl } from "../../../components";
+import { RADII } from "../../../theme";
 import useCopyText from "../hooks/useCopyText";
 import { getContactUrls } from "../lib/contactUrls";
 
 const LINK_ICONS = { call: "call", text: "chatbubble", email: "mail" };
 
-const Action = ({ icon, label, isDisabled = false, onPress }) => {
-  const { background, foreground } = useColors().tones[isDisabled ? "neutral" : "brand"];
-  return (
-    <Touchable
-      aria-label={label}
-      disabled={isDisabled}
-      onPress={onPress}
-      style={[styles.action, isDisabled && styles.disabled]}
-    >
-      <View style={[styles.circle, { backgroundColor: background }]}>
-        <Icon name={icon} color={foreground} />
-      </View>
-      <AppText variant="label" isSecondary={isDisabled} isCentered maxFontSizeMultiplier={1.2}>
-        {label}
-      </AppText>
-    </Touchable>
-  );
-};
+const Action = ({ icon, label, isDisabled = false, onPress }) => (
+  <Touchable
+    aria-label={label}
+    disabled={isDisabled}
+    onPress={onPress}
+    style={[styles.action, isDisabled && styles.disabled]}
+  >
+    <IconTile icon={icon} tone={isDisabled ? "neutral" : "brand"} style={styles.circle} />
+    <AppText variant="label" isSecondary={isDisabled} isCentered maxFontSizeMultiplier={1.2}>
+      {label}
+    </AppText>
+  </Touchable>
+);
 
 const ContactActions = ({ employee }) => {
   const { t } = useTranslation();
@@ -54,11 +49,5 @@ const styles = StyleSheet.create({
   card: { flexDirection: "row", gap: 0, paddingHorizontal: 8 },
   action: { flex: 1, alignItems: "center", gap: 6 },
   disabled: { opacity: 0.5 },
-  circle: {
-    width: 48,
-    height: 48,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: RADII.pill,
-  },
+  circle: { width: 48, height: 48, borderRadius: RADII.pill },
 });

@@ -9,8 +9,8 @@ import { selectAbsentIds } from "../store/selectors";
 const StaffRow = memo(function StaffRow({ employee }) {
   const { t } = useLocalization();
   const isAbsent = useSelector((state) => selectAbsentIds(state).has(employee.employeeId));
-  const isMe = useSelector(selectMyEmployee) === employee;
-  const ownBadge = isMe && <Badge tone="neutral" label={t("directory.you")} />;
+  const isCurrentUser = useSelector(selectMyEmployee) === employee;
+  const ownBadge = isCurrentUser && <Badge tone="neutral" label={t("directory.you")} />;
   return (
     <PersonRow
       employee={employee}

@@ -35,7 +35,7 @@ const DraftTotals = ({ assessment: { days, charges } }) => {
   const { t, formatLeaveYear } = useLocalization();
   const styles = useStyles();
   const today = useSelector(selectToday);
-  const namesYears = charges.some(({ leaveYear }) => leaveYear.startDate > today);
+  const shouldNameYears = charges.some(({ leaveYear }) => leaveYear.startDate > today);
 
   return (
     <View aria-live="polite" style={styles.row}>
@@ -45,7 +45,7 @@ const DraftTotals = ({ assessment: { days, charges } }) => {
           key={charge.leaveYear.startDate}
           value={charge.balance.remaining - charge.days}
           label={
-            namesYears
+            shouldNameYears
               ? t("form.leftInYear", { year: formatLeaveYear(charge.leaveYear) })
               : t("form.leftAfterApproval")
           }

@@ -10,8 +10,9 @@ const HistoryRow = ({ request }) => {
   const { t, formatRange } = useLocalization();
   const navigation = useNavigation();
   const lines = [`${t(`types.${request.type}`)} · ${t("common.days", { count: request.days })}`];
-  if (request.status === "Pending" && request.hasNoticeFailed)
+  if (request.status === "Pending" && request.hasNoticeFailed) {
     lines.push(t("progress.notNotified"));
+  }
   if (request.status === "Cancelled" && request.isWaiting) lines.push(t("leave.cancellation"));
 
   return (

@@ -24,7 +24,7 @@ const LeaveOverview = ({ banners }) => {
   const { t } = localization;
   const navigation = useNavigation();
   const account = useSelector(selectMyAccount);
-  const me = useSelector(selectMyEmployee);
+  const myEmployee = useSelector(selectMyEmployee);
   const today = useSelector(selectToday);
   const [filter, setFilter] = useState("All");
 
@@ -40,7 +40,7 @@ const LeaveOverview = ({ banners }) => {
       summary={<BalanceCard onRequest={() => navigation.navigate("RequestForm")} />}
       header={
         <>
-          <DiagnosticsBanner employees={[me]} />
+          <DiagnosticsBanner employees={[myEmployee]} />
           {banners}
           <ChipGroup
             options={FILTERS.map((value) => ({ value, label: t(`leave.filters.${value}`) }))}

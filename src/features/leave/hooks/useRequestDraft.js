@@ -8,10 +8,12 @@ import { assessDraft } from "../../../domain/validation";
 import { useServices } from "../../../services/ServicesContext";
 import { selectMyAccount, selectMyEmployee, selectSnapshot, selectToday } from "../../sync";
 
-const listDepartmentColleagues = (staff, me) => {
-  const department = getDepartmentKey(me);
+const listDepartmentColleagues = (staff, myEmployee) => {
+  const department = getDepartmentKey(myEmployee);
   if (department === "") return [];
-  return staff.filter((employee) => employee !== me && getDepartmentKey(employee) === department);
+  return staff.filter(
+    (employee) => employee !== myEmployee && getDepartmentKey(employee) === department,
+  );
 };
 
 /** Holds the form's dates and type, and everything that follows from them. */
@@ -19,7 +21,7 @@ const useRequestDraft = () => {
   const { createUuid } = useServices();
   const { absences, holidays, staff } = useSelector(selectSnapshot);
   const account = useSelector(selectMyAccount);
-  const me = useSelector(selectMyEmployee);
+  const myEmployee = useSelector(selectMyEmployee);
   const today = useSelector(selectToday);
   const [draft, setDraft] = useState(() => {
     const firstFreeDate = findReturnDate(
@@ -41,15 +43,15 @@ const useRequestDraft = () => {
     return assessDraft({ ...account, requests }, draft, today);
   }, [account, draft, today]);
   const colleagueAbsences = useMemo(
-    () => findOverlappingAbsences(absences, listDepartmentColleagues(staff, me), draft),
-    [absences, draft, me, staff],
+    () => findOverlappingAbsences(absences, listDepartmentColleagues(staff, myEmployee), draft),
+    [absences, draft, myEmployee, staff],
   );
 
   // The end follows the start of a one-day range, and is never left before it.
   const setStartDate = (startDate) =>
     setDraft((current) => {
-      const keepsEnd = current.endDate > current.startDate && current.endDate >= startDate;
-      return { ...current, startDate, endDate: keepsEnd ? current.endDate : startDate };
+      const shouldKeepEnd = current.endDate > current.startDate && current.endDate >= startDate;
+      return { ...current, startDate, endDate: shouldKeepEnd ? current.endDate : startDate };
     });
 
   return {

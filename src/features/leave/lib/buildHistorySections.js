@@ -5,8 +5,9 @@ const groupByLeaveYear = (requests, yearStart) => {
   const groups = [];
   for (const request of requests) {
     const leaveYear = getLeaveYear(yearStart, request.startDate);
-    if (groups.at(-1)?.leaveYear.startDate !== leaveYear.startDate)
+    if (groups.at(-1)?.leaveYear.startDate !== leaveYear.startDate) {
       groups.push({ leaveYear, rows: [] });
+    }
     groups.at(-1).rows.push(request);
   }
   return groups;

@@ -1,3 +1,5 @@
+import { isDecidedRequest } from "../../../domain/requests";
+
 const DONE = { icon: "checkmark", tone: "success" };
 const WAITING = { icon: "cloud-upload-outline", tone: "info" };
 const OUTCOME_APPEARANCES = {
@@ -43,7 +45,7 @@ const listProgressSteps = (request, approver, { t, formatDate }) => {
       { ...WAITING, title: t("statuses.waiting"), subtitle: t(`progress.waiting.${status}`) },
     ];
   }
-  const hasDecisionDate = decidedAt && (status === "Approved" || status === "Rejected");
+  const hasDecisionDate = decidedAt && isDecidedRequest(request);
   const outcome = {
     ...OUTCOME_APPEARANCES[status],
     title: t(status === "Pending" ? "progress.undecided" : `statuses.${status}`),

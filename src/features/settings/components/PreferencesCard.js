@@ -1,49 +1,12 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Switch } from "react-native";
-import { useDispatch, useSelector } from "react-redux";
-import { Banner, Card, Icon, IconTile, ListRow, Sheet } from "../../../components";
+import { Banner, Card, IconTile, ListRow } from "../../../components";
 import { LANGUAGE_NAMES } from "../../../i18n";
 import { useServices } from "../../../services/ServicesContext";
 import { useColors } from "../../../theme";
 import useNotificationSetting from "../hooks/useNotificationSetting";
-import { languageChosen, selectChosenLanguage } from "../store/settingsSlice";
-
-const LanguageSheet = ({ onClose }) => {
-  const { t } = useTranslation();
-  const colors = useColors();
-  const dispatch = useDispatch();
-  const chosenLanguage = useSelector(selectChosenLanguage);
-  const options = [[null, t("settings.deviceLanguage")], ...Object.entries(LANGUAGE_NAMES)];
-
-  const handleChoose = (language) => {
-    dispatch(languageChosen(language));
-    onClose();
-  };
-
-  return (
-    <Sheet title={t("settings.language")} onClose={onClose}>
-      <Card hasRows>
-        {options.map(([language, name]) => (
-          <ListRow
-            key={name}
-            role="radio"
-            aria-checked={language === chosenLanguage}
-            title={name}
-            trailing={
-              language === chosenLanguage ? (
-                <Icon name="checkmark-circle" color={colors.primary} />
-              ) : (
-                <Icon name="ellipse-outline" />
-              )
-            }
-            onPress={() => handleChoose(language)}
-          />
-        ))}
-      </Card>
-    </Sheet>
-  );
-};
+import LanguageSheet from "./LanguageSheet";
 
 const PreferencesCard = () => {
   const { t, i18n } = useTranslation();

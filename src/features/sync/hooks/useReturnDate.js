@@ -1,8 +1,8 @@
 import { useMemo } from "react";
 import { useSelector } from "react-redux";
 import { findReturnDate } from "../../../domain/absences";
-import { getWorkCalendar } from "../../../domain/balance";
 import { isInRange } from "../../../domain/dates";
+import { getWorkCalendar } from "../../../domain/workCalendar";
 import { selectSnapshot, selectToday } from "../store/selectors";
 
 /** Returns the day on which `employee` is back, or null if they are not off today. */

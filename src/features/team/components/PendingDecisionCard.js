@@ -18,6 +18,7 @@ import { createThemedStyles, RADII, SPACING } from "../../../theme";
 import { selectEmployee, selectSnapshot, selectToday } from "../../sync";
 import useReportBalance from "../hooks/useReportBalance";
 import { selectReports } from "../store/selectors";
+
 const DaysLeftBadge = ({ balance: { remaining, leaveYear, isCurrentYear } }) => {
   const { t, formatLeaveYear } = useLocalization();
   const label = isCurrentYear

@@ -6,7 +6,7 @@ import { selectSnapshot } from "../../sync";
 const getCreationTime = ({ createdAt }) =>
   createdAt ? Date.parse(createdAt) : Number.MAX_SAFE_INTEGER;
 
-const compareAges = (first, second) =>
+const compareCreationTimes = (first, second) =>
   getCreationTime(first) - getCreationTime(second) || first.rowNumber - second.rowNumber;
 
 export const selectReports = createSelector([selectSnapshot], (snapshot) =>
@@ -22,7 +22,7 @@ export const selectPendingRequests = createSelector([selectSnapshot], (snapshot)
       ({ employeeId, status }) =>
         status === "Pending" && employeeId !== snapshot.workbook.myEmployeeId,
     )
-    .sort(compareAges),
+    .sort(compareCreationTimes),
 );
 
 export const selectReportAccount = createSelector(

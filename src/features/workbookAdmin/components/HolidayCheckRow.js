@@ -4,23 +4,24 @@ import { useColors } from "../../../theme";
 
 const CHECKBOX_SIZE = 26;
 
-const HolidayCheckRow = ({ holiday: { date, name, isInSheet }, isTicked, onToggle }) => {
+const HolidayCheckRow = ({ holiday: { date, name, isInSheet }, isChecked, onToggle }) => {
   const { t, formatDate } = useLocalization();
   const colors = useColors();
   const texts = { title: name, subtitle: formatDate(date, "weekdayDayMonthYear") };
 
-  if (isInSheet)
+  if (isInSheet) {
     return <ListRow {...texts} badge={<Badge tone="teal" label={t("holidays.inSheet")} />} />;
+  }
   return (
     <ListRow
       {...texts}
       role="checkbox"
-      aria-checked={isTicked}
+      aria-checked={isChecked}
       trailing={
         <Icon
-          name={isTicked ? "checkbox" : "square-outline"}
+          name={isChecked ? "checkbox" : "square-outline"}
           size={CHECKBOX_SIZE}
-          color={isTicked ? colors.primary : colors.textSecondary}
+          color={isChecked ? colors.primary : colors.textSecondary}
         />
       }
       onPress={() => onToggle(date)}

@@ -26,8 +26,9 @@ const InvitationStatus = ({ preview, progress }) => {
     );
   }
   if (preview.uninvitedEmails.length > 0) return null;
-  if (preview.invitedCount === 0)
+  if (preview.invitedCount === 0) {
     return <Banner tone="brand" icon="people-outline" title={t("invite.noStaff")} />;
+  }
   return (
     <Banner tone="success" icon="checkmark-circle-outline" title={t("invite.everyoneInvited")} />
   );

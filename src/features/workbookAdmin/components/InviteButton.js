@@ -24,7 +24,7 @@ const InviteButton = ({ preview, job }) => {
     job.startJob();
   };
 
-  if (!preview.canShare)
+  if (!preview.canShare) {
     return (
       <Button
         icon="open-outline"
@@ -32,6 +32,7 @@ const InviteButton = ({ preview, job }) => {
         onPress={() => openUrl(buildSharingUrl(url, preview.uninvitedEmails))}
       />
     );
+  }
   return (
     <>
       <OnlineButton

@@ -9,7 +9,7 @@ const useHolidayImport = () => {
   const { t, language } = useLocalization();
   const countries = useCountries(language);
   const [location, setLocation] = useState({ country: null, region: "" });
-  const [untickedDates, setUntickedDates] = useState([]);
+  const [uncheckedDates, setUncheckedDates] = useState([]);
   const edit = useSheetEdit(adminApi.addHolidays, t("holidays.done"));
   const preview = useAdminQuery({
     name: "publicHolidays",
@@ -17,19 +17,19 @@ const useHolidayImport = () => {
     params: { country: location.country, region: location.region || undefined, language },
     enabled: location.country !== null,
   });
-  const tickedHolidays = (preview.data ?? []).filter(
-    ({ date, isInSheet }) => !isInSheet && !untickedDates.includes(date),
+  const checkedHolidays = (preview.data ?? []).filter(
+    ({ date, isInSheet }) => !isInSheet && !uncheckedDates.includes(date),
   );
 
   return {
     countries,
     location,
     preview,
-    tickedHolidays,
+    checkedHolidays,
     edit,
     setLocation,
     toggleDate: (date) =>
-      setUntickedDates((dates) =>
+      setUncheckedDates((dates) =>
         dates.includes(date) ? dates.filter((other) => other !== date) : [...dates, date],
       ),
   };
