@@ -4,7 +4,7 @@ export { default as RemoveWorkbookSheet } from "./components/RemoveWorkbookSheet
 export { default as WorkbookCard } from "./components/WorkbookCard";
 export { default as WorkbookSwitcher } from "./components/WorkbookSwitcher";
 export { default as useJoinLinks } from "./hooks/useJoinLinks";
-export { isAccessProblem, isWorkbookProblem } from "./lib/problems";
+export { isAccessProblem, isSheetProblem, isWorkbookProblem } from "./lib/problems";
 export { invitationSlice, selectInvitedWorkbookId } from "./store/invitationSlice";
 export {
   selectActiveWorkbook,

@@ -128,3 +128,13 @@ it.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
   expect(getButton("Request days off")).toBeDisabled();
 });
+
+it("leads to the spreadsheet when its first load exceeds a row limit", async () => {
+  const { api, phone, workbook } = createScenario();
+  api.failOperation("get_snapshot", "row_limit_exceeded", { tab: "Requests", limit: 50_000 });
+  await openWorkbook(phone, workbook);
+
+  await pressButton("Open in spreadsheet");
+
+  expect(phone.services.links.openUrl).toHaveBeenCalledWith("https://sheets.example/workbook-1");
+});

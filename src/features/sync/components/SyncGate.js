@@ -1,14 +1,27 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
-import { Button, ErrorState, ListSkeleton, Screen, ScrollBody } from "../../../components";
-import { isAccessProblem, RemoveWorkbookSheet, selectActiveWorkbook } from "../../workbooks";
+import {
+  Button,
+  ErrorState,
+  ListSkeleton,
+  Screen,
+  ScrollBody,
+  useOpenUrl,
+} from "../../../components";
+import {
+  isAccessProblem,
+  isSheetProblem,
+  RemoveWorkbookSheet,
+  selectActiveWorkbook,
+} from "../../workbooks";
 import useManualSync from "../hooks/useManualSync";
 import { selectUnsentCount } from "../store/outboxSlice";
 import { selectConnectionError, selectSnapshot } from "../store/selectors";
 
 const MissingSnapshot = () => {
   const { t } = useTranslation();
+  const openUrl = useOpenUrl();
   const workbook = useSelector(selectActiveWorkbook);
   const connectionError = useSelector(selectConnectionError);
   const unsentCount = useSelector((state) => selectUnsentCount(state, workbook?.id));
@@ -20,6 +33,14 @@ const MissingSnapshot = () => {
     <ScrollBody>
       {error ? (
         <ErrorState error={error} isRetrying={isSyncing} onRetry={syncNow}>
+          {isSheetProblem(error) && (
+            <Button
+              tone="brand"
+              icon="open-outline"
+              label={t("common.openSpreadsheet")}
+              onPress={() => openUrl(workbook.url)}
+            />
+          )}
           {isAccessProblem(error) && (
             <Button
               tone="danger"

@@ -4,5 +4,6 @@ const SHEET_PROBLEM_CODES = ["layout", "row_limit_exceeded"];
 
 export const isAccessProblem = (error) => ACCESS_PROBLEM_CODES.includes(error?.code);
 
-export const isWorkbookProblem = (error) =>
-  isAccessProblem(error) || SHEET_PROBLEM_CODES.includes(error.code);
+export const isSheetProblem = (error) => SHEET_PROBLEM_CODES.includes(error.code);
+
+export const isWorkbookProblem = (error) => isAccessProblem(error) || isSheetProblem(error);
