@@ -49,7 +49,7 @@ const useStyles = createThemedStyles((colors) => ({
   container: { gap: SPACING.gap },
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.gap, paddingVertical: 11 },
   lines: { flex: 1, gap: 8 },
-  shape: { borderRadius: RADII.pill, backgroundColor: colors.surfaceVariant },
+  shape: { borderRadius: RADII.pill, backgroundColor: colors.border },
   circle: { width: SIZES.tile, height: SIZES.tile },
   titleLine: { width: "55%", height: 12 },
   subtitleLine: { width: "35%", height: 10 },
