@@ -107,6 +107,15 @@ def test_blank_decision_date_is_the_day_that_polling_saw_it(notified_company, cl
     assert notified_company.maya.list_requests()[0]["decidedAt"] == "2027-03-10"
 
 
+def test_dates_rejected_and_retyped_between_polls_send_a_new_notice(notified_company, google):
+    notified_company.edit_row("Requests", 2, status="Rejected")
+    notified_company.add_request()
+
+    notified_company.run_polls(2)
+
+    assert google.mails[-1]["subject"].startswith("Maya asks for time off")
+
+
 @pytest.fixture(params=["Rejected", "Cancelled"])
 def company_with_repeat(request, notified_company):
     """The first row has ended, and row 3 asks for the same dates again."""
